@@ -1,0 +1,79 @@
+import type { Language } from './text';
+import { localDate, localTime, MINUTE, type TimeZone } from './time';
+
+const MONTHS: Record<Language, string[]> = {
+  es: 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
+    ' ',
+  ),
+  en: 'January February March April May June July August September October November December'.split(
+    ' ',
+  ),
+};
+
+const WEEKDAYS: Record<Language, string[]> = {
+  es: 'domingo lunes martes miércoles jueves viernes sábado'.split(' '),
+  en: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
+};
+
+/** `enero`, from a date or a `YYYY-MM` period. */
+export function monthName(period: string, language: Language): string {
+  return MONTHS[language][Number(period.slice(5, 7)) - 1] ?? period;
+}
+
+/** `ene`, from a date or a period. */
+export function shortMonth(period: string, language: Language): string {
+  return monthName(period, language).slice(0, 3);
+}
+
+/** `enero 2026`. */
+export function formatPeriod(period: string, language: Language): string {
+  return `${monthName(period, language)} ${period.slice(0, 4)}`;
+}
+
+/** `17 feb`. */
+export function formatDayMonth(date: string, language: Language): string {
+  return `${Number(date.slice(8, 10))} ${shortMonth(date, language)}`;
+}
+
+/** `17 feb 2026`. */
+export function formatDate(date: string, language: Language): string {
+  return `${formatDayMonth(date, language)} ${date.slice(0, 4)}`;
+}
+
+/** `martes 17 feb`. */
+export function formatWeekday(date: string, language: Language): string {
+  const weekday = WEEKDAYS[language][new Date(date).getUTCDay()];
+  return `${weekday} ${formatDayMonth(date, language)}`;
+}
+
+/** `18:05` today; `17 feb, 18:05` on another day, with the year if that differs too. */
+export function formatMoment(
+  instant: number,
+  now: number,
+  timeZone: TimeZone,
+  language: Language,
+): string {
+  const date = localDate(instant, timeZone);
+  const today = localDate(now, timeZone);
+  const time = localTime(instant, timeZone);
+  if (date === today) return time;
+  const format =
+    date.slice(0, 4) === today.slice(0, 4) ? formatDayMonth : formatDate;
+  return `${format(date, language)}, ${time}`;
+}
+
+/** The two largest units, such as `2 d 3 h`, `3 h 5 min` or `45 min`, in both languages. */
+export function formatDuration(milliseconds: number): string {
+  const total = Math.max(0, Math.round(milliseconds / MINUTE));
+  const days = Math.floor(total / (24 * 60));
+  const hours = Math.floor(total / 60) % 24;
+  const minutes = total % 60;
+  if (days > 0) return hours > 0 ? `${days} d ${hours} h` : `${days} d`;
+  if (hours > 0)
+    return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+  return `${minutes} min`;
+}
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,4 @@
+export const MAX_SERVICES = 10;
+export const MAX_ALIAS_LENGTH = 40;
+export const FAILED_LINKS_PER_USER_HOUR = 10;
+export const FAILED_LINKS_PER_SERVICE_HOUR = 30;

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import {
+  date,
+  instant,
+  pesos,
+  recordId,
+  rut,
+  serviceNumber,
+  text,
+} from '../core/fields';
+import { DEFAULT_TIME_ZONE, TIME_ZONES } from '../core/time';
+import { supplyStatus } from '../supply/schemas';
+import { MAX_ALIAS_LENGTH } from './limits';
+
+export const companyRecord = z.object({
+  id: recordId,
+  name: text(1, 100),
+  callCentre: text(3, 30).regex(
+    /^[+*(]*\d[\d ()-]*$/,
+    'must be a phone number, like 600 000 0000',
+  ),
+  colour: z
+    .string()
+    .trim()
+    .regex(/^#[\da-f]{6}$/i, 'must be a colour, like #1967d2')
+    .optional(),
+});
+export type CompanyRecord = z.infer<typeof companyRecord>;
+
+export const serviceRecord = z.object({
+  serviceNumber,
+  holderId: rut,
+  company: recordId,
+  address: text(1, 200),
+  commune: text(1, 100),
+  tariff: text(1, 40),
+  feeder: text(1, 100).optional(),
+  timeZone: z.enum(TIME_ZONES).default(DEFAULT_TIME_ZONE),
+});
+export type ServiceRecord = z.infer<typeof serviceRecord>;
+
+/** An empty name is no name. */
+const alias = text(0, MAX_ALIAS_LENGTH).nullable();
+
+export const linkRequest = z.object({
+  serviceNumber,
+  holderId: rut,
+  alias: alias.optional(),
+});
+export type LinkRequest = z.infer<typeof linkRequest>;
+
+export const linkChanges = z.object({ alias });
+export type LinkChanges = z.infer<typeof linkChanges>;
+
+/** A linked service with all that Home shows of it. */
+export const linkedService = z.object({
+  id: z.string(),
+  userId: z.string(),
+  serviceNumber: z.string(),
+  alias: z.string().nullable(),
+  linkedAt: instant,
+  address: z.string(),
+  commune: z.string(),
+  tariff: z.string(),
+  timeZone: z.enum(TIME_ZONES),
+  company: z.string(),
+  companyName: z.string(),
+  companyColour: z.string().nullable(),
+  callCentre: z.string(),
+  balanceClp: pesos,
+  creditClp: pesos,
+  dueDate: date.nullable(),
+  lastBilledClp: pesos.nullable(),
+  supply: supplyStatus,
+});
+export type LinkedService = z.infer<typeof linkedService>;

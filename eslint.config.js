@@ -1,0 +1,81 @@
+import reactNative from '@react-native/eslint-config/flat';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'app/test/**'];
+
+/** Keeps a layer's source from importing the named packages. */
+function layer(files, forbidden, message) {
+  const group = forbidden.flatMap(name => [name, `${name}/*`]);
+  return {
+    files,
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+    },
+  };
+}
+
+const workspaces = (...names) =>
+  names.flatMap(name => [`@electricity-bill/${name}`, `**/${name}/src`]);
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.data',
+    'app/android',
+    'app/ios',
+    'test-results',
+  ]),
+  { basePath: 'app', extends: [reactNative] },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  layer(
+    ['domain/src/**'],
+    [...workspaces('app', 'server', 'sandbox'), 'node:*'],
+    'The domain is pure: it imports no other layer and does no I/O.',
+  ),
+  layer(
+    ['server/src/**'],
+    workspaces('app', 'sandbox'),
+    'The server knows nothing of the app or the sandbox.',
+  ),
+  layer(
+    ['app/src/**'],
+    workspaces('server', 'sandbox'),
+    'The app shares code with the server only through the domain.',
+  ),
+  {
+    files: ['domain/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'The domain has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+);
