@@ -83,9 +83,9 @@ export const instant = z.iso
 export const serviceParams = z.object({ n: serviceNumber });
 
 /** One sentence that names each wrong field. */
-export function describeIssues(error: z.ZodError): string {
+export function describeIssues(error: z.ZodError, most = 5): string {
   return error.issues
-    .slice(0, 5)
+    .slice(0, most)
     .map(({ path, message }) =>
       path.length > 0 ? `${path.join('.')}: ${message}` : message,
     )

@@ -1,0 +1,87 @@
+CREATE SEQUENCE "public"."feed_position" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "account_mail" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "account_mail_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sealed_letter" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"next_try_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"wrong_tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" integer NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "users_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"language" text DEFAULT 'es' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"contact_changed_at" timestamp with time zone,
+	"position" bigint,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "balances" (
+	"service_number" text PRIMARY KEY NOT NULL,
+	"balance_clp" bigint NOT NULL,
+	"credit_clp" bigint NOT NULL,
+	"due_date" date,
+	"last_billed_clp" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"call_centre" text NOT NULL,
+	"colour" text
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" integer NOT NULL,
+	"service_number" text NOT NULL,
+	"alias" text,
+	"linked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "links_user_id_service_number_pk" PRIMARY KEY("user_id","service_number")
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"service_number" text PRIMARY KEY NOT NULL,
+	"holder_id_hash" text NOT NULL,
+	"holder_changed_at" timestamp with time zone,
+	"company" text NOT NULL,
+	"address" text NOT NULL,
+	"commune" text NOT NULL,
+	"commune_key" text NOT NULL,
+	"feeder" text,
+	"tariff" text NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_company_companies_id_fk" FOREIGN KEY ("company") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE position is not null;--> statement-breakpoint
+CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE INDEX "links_service_number_user_id_index" ON "links" USING btree ("service_number","user_id");--> statement-breakpoint
+CREATE INDEX "services_commune_key_index" ON "services" USING btree ("commune_key");--> statement-breakpoint
+CREATE INDEX "services_feeder_index" ON "services" USING btree ("feeder");

@@ -1,0 +1,96 @@
+import { randomInt } from 'node:crypto';
+import {
+  CODE_LIFETIME,
+  CODE_TRIES,
+  CODES_PER_HOUR,
+} from '@electricity-bill/domain/accounts/limits';
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import { and, eq } from 'drizzle-orm';
+import { countAttempt, requireAttemptsLeft } from '../infra/attempts';
+import type { Context } from '../infra/context';
+import type { Db } from '../infra/database/sql';
+import { keyedHash, sameSecret } from '../infra/secrets';
+import type { Wording } from './letters';
+import { queueLetter, sendAccountMail } from './outbox';
+import { codes } from './tables';
+
+/** A code sent for one purpose is no use for another. */
+export interface Challenge {
+  email: string;
+  purpose: string;
+}
+
+function hashCode(
+  { settings }: Context,
+  { email, purpose }: Challenge,
+  code: string,
+): string {
+  return keyedHash(settings.SECRET, 'code', `${email} ${purpose} ${code}`);
+}
+
+/** Mails a new code, which replaces the one before. */
+export async function sendCode(
+  context: Context,
+  challenge: Challenge,
+  write: (code: string) => Wording,
+): Promise<void> {
+  const now = context.now();
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const fresh = {
+    codeHash: hashCode(context, challenge, code),
+    wrongTries: 0,
+    expiresAt: now + CODE_LIFETIME,
+  };
+  const limitKey = `code:${keyedHash(context.settings.SECRET, 'email', challenge.email)}`;
+  await context.db.transaction(async tx => {
+    await requireAttemptsLeft(tx, limitKey, CODES_PER_HOUR, now);
+    await countAttempt(tx, [limitKey], now);
+    await tx
+      .insert(codes)
+      .values({ ...challenge, ...fresh })
+      .onConflictDoUpdate({ target: [codes.email, codes.purpose], set: fresh });
+    await queueLetter(
+      context,
+      tx,
+      { to: challenge.email, ...write(code) },
+      fresh.expiresAt,
+    );
+  });
+  context.worker.wake(sendAccountMail);
+}
+
+/** Spends a right code and runs `proceed` in the same transaction. */
+export async function withCode<Result>(
+  context: Context,
+  challenge: Challenge,
+  code: string,
+  proceed: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const itself = and(
+    eq(codes.email, challenge.email),
+    eq(codes.purpose, challenge.purpose),
+  );
+  const outcome = await context.db.transaction(async tx => {
+    const [sent] = await tx.select().from(codes).where(itself).for('update');
+    if (!sent) return undefined;
+    if (sent.expiresAt < context.now() || sent.wrongTries >= CODE_TRIES) {
+      throw new Refusal(
+        'EXPIRED_CODE',
+        'That code no longer works. Ask for a new one.',
+      );
+    }
+    if (!sameSecret(hashCode(context, challenge, code), sent.codeHash)) {
+      // Throwing here would roll the count back.
+      await tx
+        .update(codes)
+        .set({ wrongTries: sent.wrongTries + 1 })
+        .where(itself);
+      return undefined;
+    }
+    await tx.delete(codes).where(itself);
+    return { result: await proceed(tx) };
+  });
+  if (!outcome)
+    throw new Refusal('WRONG_CODE', 'That is not the code that we sent.');
+  return outcome.result;
+}

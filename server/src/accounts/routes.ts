@@ -1,0 +1,78 @@
+import {
+  codeAnswer,
+  codeRequest,
+  signedIn,
+  user,
+  userChanges,
+} from '@electricity-bill/domain/accounts/schemas';
+import { MINUTE } from '@electricity-bill/domain/core/time';
+import rateLimit from '@fastify/rate-limit';
+import { eq } from 'drizzle-orm';
+import type { Routes } from '../infra/area';
+import { endSessions } from './sessions';
+import { requestSignInCode, signIn } from './signIn';
+import { sessions } from './tables';
+import { changeUser, getUser } from './users';
+
+/** High, because a mobile carrier puts a whole town behind one address. */
+const SIGN_IN_REQUESTS_PER_ADDRESS_MINUTE = 6000;
+
+export const publicRoutes: Routes = async (api, context) => {
+  await api.register(rateLimit, {
+    max: SIGN_IN_REQUESTS_PER_ADDRESS_MINUTE,
+    timeWindow: MINUTE,
+  });
+
+  api.post(
+    '/v1/auth/codes',
+    { schema: { summary: 'Mail a sign-in code', body: codeRequest } },
+    async (request, reply) => {
+      await requestSignInCode(context, request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/v1/auth/tokens',
+    {
+      schema: {
+        summary: 'Trade a code for a token',
+        body: codeAnswer,
+        response: { 200: signedIn },
+      },
+    },
+    request => signIn(context, request.body),
+  );
+};
+
+export const customerRoutes: Routes = (api, context) => {
+  api.delete(
+    '/auth/tokens/current',
+    { schema: { summary: 'Sign out' } },
+    async (request, reply) => {
+      await endSessions(
+        context.db,
+        eq(sessions.tokenHash, request.session.tokenHash),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/me',
+    { schema: { summary: 'Read the account', response: { 200: user } } },
+    request => getUser(context.db, request.session.userId),
+  );
+
+  api.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change the phone or language',
+        body: userChanges,
+        response: { 200: user },
+      },
+    },
+    request => changeUser(context, request.session.userId, request.body),
+  );
+};

@@ -1,0 +1,79 @@
+import { hash, randomBytes } from 'node:crypto';
+import { TOKEN_LIFETIME } from '@electricity-bill/domain/accounts/limits';
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import { DAY } from '@electricity-bill/domain/core/time';
+import { eq, type SQL } from 'drizzle-orm';
+import type { onRequestAsyncHookHandler } from 'fastify';
+import type { Context } from '../infra/context';
+import { type Db, notify } from '../infra/database/sql';
+import { sessions } from './tables';
+
+export interface Session {
+  userId: number;
+  tokenHash: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on customer routes only. */
+    session: Session;
+  }
+}
+
+/** Every instance hears an ended session's token hash here, and closes its streams. */
+export const SESSION_ENDED = 'session_ended';
+
+const FIND_SESSION = `
+  select user_id as "userId", extract(epoch from last_used_at) * 1000 as "lastUsedAt"
+  from sessions where token_hash = $1`;
+
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+export async function startSession(
+  tx: Db,
+  userId: number,
+  now: number,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await tx
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: now });
+  return token;
+}
+
+export async function endSessions(db: Db, which: SQL): Promise<void> {
+  for (const { tokenHash } of await db
+    .delete(sessions)
+    .where(which)
+    .returning()) {
+    await notify(db, SESSION_ENDED, tokenHash);
+  }
+}
+
+export function requireSession(context: Context): onRequestAsyncHookHandler {
+  return async request => {
+    const now = context.now();
+    const token = /^Bearer (.+)$/i.exec(
+      request.headers.authorization ?? '',
+    )?.[1];
+    const tokenHash = hashToken(token ?? '');
+    const [found] = token
+      ? await context.prepared<{ userId: number; lastUsedAt: number }>(
+          'session',
+          FIND_SESSION,
+          [tokenHash],
+        )
+      : [];
+    if (!found || now - found.lastUsedAt > TOKEN_LIFETIME)
+      throw new Refusal('UNAUTHORIZED', 'Sign in again.');
+    if (now - found.lastUsedAt > DAY) {
+      await context.db
+        .update(sessions)
+        .set({ lastUsedAt: now })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    request.session = { userId: found.userId, tokenHash };
+  };
+}

@@ -1,0 +1,122 @@
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import Fastify, {
+  type FastifyError,
+  type onRequestAsyncHookHandler,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { requireSession } from './accounts/sessions';
+import { AREAS } from './areas';
+import type { Api, Routes } from './infra/area';
+import { requireBackofficeKey } from './infra/backofficeKey';
+import type { Context } from './infra/context';
+import { asRefusal, refuse, validateWithZod } from './infra/replies';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** Below about one packet, compressing saves no time on a weak signal. */
+const COMPRESS_FROM_BYTES = 1400;
+
+function createApi(context: Context): Api {
+  const app: Api = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: (error, _request, reply) =>
+      refuse(reply, new Refusal('INVALID_INPUT', error.message)),
+  });
+  app.setValidatorCompiler(validateWithZod);
+  // Handlers are typed by their reply schemas, and the tests check every reply against them.
+  app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+  app.decorateRequest('session');
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+      'x-server-time': context.now(),
+    });
+    done();
+  });
+  app.setNotFoundHandler((_request, reply) =>
+    refuse(reply, new Refusal('NOT_FOUND', 'There is no such route.')),
+  );
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = asRefusal(error);
+    // The route's pattern is logged, since its address may hold a token.
+    if (!refusal)
+      context.log.error(
+        { err: error, route: request.routeOptions.url },
+        'A request failed',
+      );
+    return refuse(
+      reply,
+      refusal ??
+        new Refusal('INTERNAL', 'Something went wrong on our side. Try again.'),
+    );
+  });
+  return app;
+}
+
+/** Builds the server without listening. `extend` runs before any route is added. */
+export async function buildApp(
+  context: Context,
+  extend?: (app: Api) => void,
+): Promise<Api> {
+  const app = createApi(context);
+  extend?.(app);
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Electricity Bill', version: '1' },
+      components: {
+        securitySchemes: {
+          customer: { type: 'http', scheme: 'bearer' },
+          backoffice: { type: 'http', scheme: 'bearer' },
+        },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  function mount(
+    routes: Routes | undefined,
+    prefix: string,
+    guard?: [scheme: string, onRequestAsyncHookHandler],
+  ): void {
+    app.register(
+      async (scope: Api) => {
+        if (guard) {
+          const [scheme, hook] = guard;
+          scope.addHook('onRequest', hook);
+          scope.addHook('onRoute', route => {
+            route.schema = {
+              ...route.schema,
+              tags: [scheme],
+              security: [{ [scheme]: [] }],
+            };
+          });
+        }
+        await routes?.(scope, context);
+      },
+      { prefix },
+    );
+  }
+
+  for (const area of AREAS) {
+    mount(area.publicRoutes, '');
+    mount(area.customerRoutes, '/v1', ['customer', requireSession(context)]);
+    mount(area.backofficeRoutes, '/v1/backoffice', [
+      'backoffice',
+      requireBackofficeKey(context),
+    ]);
+  }
+  app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/openapi.json', { schema: { hide: true } }, async () =>
+    app.swagger(),
+  );
+  return app;
+}

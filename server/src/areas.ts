@@ -1,0 +1,5 @@
+import { accounts } from './accounts/area';
+import type { Area } from './infra/area';
+import { services } from './services/area';
+
+export const AREAS: Area[] = [accounts, services];

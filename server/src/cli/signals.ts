@@ -1,0 +1,10 @@
+/** Closes cleanly on Ctrl-C or SIGTERM. A second signal ends the process at once. */
+export function closeOnSignal(running: { close(): Promise<void> }): void {
+  const signals = ['SIGINT', 'SIGTERM'] as const;
+  async function stop(): Promise<void> {
+    for (const signal of signals) process.off(signal, stop);
+    await running.close();
+    process.exit();
+  }
+  for (const signal of signals) process.on(signal, stop);
+}

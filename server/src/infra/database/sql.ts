@@ -1,0 +1,67 @@
+import { fileURLToPath } from 'node:url';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/**
+ * The database, or a transaction on it. Inside a transaction query only through that
+ * transaction: the embedded database has one connection, and would wait forever.
+ */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Listener {
+  heard(payload: string): void;
+  /** The listening connection was down, and whatever was said meanwhile is gone. */
+  missed(): void;
+}
+
+export interface Database {
+  db: Db;
+  /** Runs fixed SQL as a named prepared statement, outside any transaction. For hot reads. */
+  prepared<Row>(name: string, text: string, values: unknown[]): Promise<Row[]>;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const MIGRATIONS = {
+  migrationsFolder: fileURLToPath(
+    new URL('../../../migrations', import.meta.url),
+  ),
+};
+
+/** Raw SQL's rows. Dates and instants come as text; bigint and numeric as numbers. */
+export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** Passes a list as one array parameter, for `unnest(…)` and `= any(…)`. */
+export function array(values: readonly unknown[], type: string): SQL {
+  return sql`${sql.param(values)}::${sql.raw(type)}[]`;
+}
+
+/** Tells every instance's listeners, when and if the transaction commits. */
+export async function notify(
+  db: Db,
+  channel: string,
+  payload: string,
+): Promise<void> {
+  await db.execute(sql`select pg_notify(${channel}, ${payload})`);
+}
+
+/** Makes other transactions that ask for the same name wait until this one ends. */
+export async function lock(tx: Db, name: string): Promise<void> {
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}
+
+/** Builds a prepared query once for each database. */
+export function perDatabase<Query>(
+  build: (db: Db) => Query,
+): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return db => {
+    const query = built.get(db) ?? build(db);
+    built.set(db, query);
+    return query;
+  };
+}

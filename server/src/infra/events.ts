@@ -1,0 +1,34 @@
+import type { Context } from './context';
+import type { Db } from './database/sql';
+
+export interface LinkFacts {
+  userId: number;
+  serviceNumber: string;
+  alias: string | null;
+}
+
+/** What one area tells the others, inside the transaction in which it happens. */
+export interface Events {
+  serviceLinked: LinkFacts;
+  serviceUnlinked: LinkFacts;
+  /** These links have just ended, because their services have a new holder. */
+  holderChanged: LinkFacts[];
+}
+
+export type Reactions = {
+  [Name in keyof Events]: (
+    context: Context,
+    tx: Db,
+    event: Events[Name],
+  ) => Promise<void>;
+};
+
+export async function emit<Name extends keyof Events>(
+  context: Context,
+  tx: Db,
+  name: Name,
+  event: Events[Name],
+): Promise<void> {
+  for (const reactions of context.reactions)
+    await reactions[name]?.(context, tx, event);
+}

@@ -1,0 +1,60 @@
+import { describeIssues } from '@electricity-bill/domain/core/fields';
+import * as z from 'zod';
+
+const secret = z
+  .string('is required')
+  .min(32, 'must be 32 or more random characters');
+
+/** Settings that the sandbox reads too. */
+export const commonSettings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  DATA_DIR: z.string().default('.data/server'),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'must be a postgres:// address',
+    })
+    .optional(),
+  DATABASE_POOL: z.coerce.number().int().min(2).default(10),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
+
+const serverSettings = commonSettings.extend({
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be the address at which phones reach this server',
+    })
+    .overwrite(url => url.replace(/\/+$/, '')),
+  SECRET: secret,
+  BACKOFFICE_KEY: secret,
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// address',
+  }),
+  MAIL_FROM: z.string('is required'),
+  FILES_DIR: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof serverSettings>;
+
+/** Reads a schema's settings from the environment, where an empty one counts as unset. */
+export function readEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  env: NodeJS.ProcessEnv,
+): Values {
+  const set = Object.entries(env).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(set));
+  if (!result.success)
+    throw new Error(
+      `Check the settings. ${describeIssues(result.error, Infinity)}`,
+    );
+  return result.data;
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  return readEnvironment(serverSettings, env);
+}

@@ -1,0 +1,120 @@
+import { fold } from '@electricity-bill/domain/core/text';
+import { toIso } from '@electricity-bill/domain/core/time';
+import type {
+  CompanyRecord,
+  ServiceRecord,
+} from '@electricity-bill/domain/services/schemas';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../infra/context';
+import { array, type Db, lock } from '../infra/database/sql';
+import { emit } from '../infra/events';
+import type { Reject } from '../infra/imports';
+import { hashHolder } from './holder';
+import { companies, links, services } from './tables';
+
+type ServiceRow = Omit<typeof services.$inferInsert, 'holderChangedAt'>;
+
+export async function importCompanies(
+  { db }: Context,
+  records: CompanyRecord[],
+): Promise<void> {
+  const latest = [
+    ...new Map(records.map(record => [record.id, record])).values(),
+  ];
+  await db.execute(sql`
+    insert into companies (id, name, call_centre, colour)
+    select * from json_to_recordset(${JSON.stringify(latest)}::text::json)
+      as given (id text, name text, "callCentre" text, colour text)
+    on conflict (id) do update
+    set name = excluded.name, call_centre = excluded.call_centre, colour = excluded.colour`);
+}
+
+async function upsertServices(
+  tx: Db,
+  given: ServiceRow[],
+  now: number,
+): Promise<void> {
+  await tx.execute(sql`
+    insert into services as s
+      (service_number, holder_id_hash, company, address, commune, commune_key, feeder, tariff, time_zone)
+    select * from json_to_recordset(${JSON.stringify(given)}::text::json) as given (
+      "serviceNumber" text, "holderIdHash" text, company text, address text, commune text,
+      "communeKey" text, feeder text, tariff text, "timeZone" text)
+    on conflict (service_number) do update set
+      holder_changed_at = case when s.holder_id_hash = excluded.holder_id_hash
+        then s.holder_changed_at else ${toIso(now)} end,
+      holder_id_hash = excluded.holder_id_hash, address = excluded.address, commune = excluded.commune,
+      commune_key = excluded.commune_key, feeder = excluded.feeder, tariff = excluded.tariff,
+      time_zone = excluded.time_zone
+    where (s.holder_id_hash, s.address, s.commune, s.feeder, s.tariff, s.time_zone) is distinct from
+      (excluded.holder_id_hash, excluded.address, excluded.commune, excluded.feeder, excluded.tariff, excluded.time_zone)`);
+}
+
+export function importServices(
+  context: Context,
+  records: ServiceRecord[],
+  reject: Reject<ServiceRecord>,
+): Promise<void> {
+  return context.db.transaction(async tx => {
+    await lock(tx, 'import-services');
+    const companyIds = new Set(
+      (await tx.select().from(companies)).map(company => company.id),
+    );
+    const stored = await tx
+      .select({
+        serviceNumber: services.serviceNumber,
+        company: services.company,
+        holderIdHash: services.holderIdHash,
+      })
+      .from(services)
+      .where(
+        sql`service_number = any(${array(
+          records.map(record => record.serviceNumber),
+          'text',
+        )})`,
+      );
+    const owners = new Map(
+      stored.map(service => [service.serviceNumber, service.company]),
+    );
+
+    const latest = new Map<string, ServiceRow>();
+    for (const record of records) {
+      const { holderId, ...fields } = record;
+      const { serviceNumber, company } = record;
+      if (!companyIds.has(company)) {
+        reject(
+          record,
+          'NOT_FOUND',
+          `company: there is no company "${company}"; import it first`,
+        );
+      } else if ((owners.get(serviceNumber) ?? company) !== company) {
+        reject(
+          record,
+          'ID_CONFLICT',
+          `serviceNumber: ${serviceNumber} belongs to another company`,
+        );
+      } else {
+        owners.set(serviceNumber, company);
+        latest.set(serviceNumber, {
+          ...fields,
+          holderIdHash: hashHolder(context, record),
+          communeKey: fold(record.commune),
+        });
+      }
+    }
+    await upsertServices(tx, [...latest.values()], context.now());
+
+    const handedOver = stored
+      .filter(
+        ({ serviceNumber, holderIdHash }) =>
+          (latest.get(serviceNumber)?.holderIdHash ?? holderIdHash) !==
+          holderIdHash,
+      )
+      .map(service => service.serviceNumber);
+    const ended = await tx
+      .delete(links)
+      .where(sql`service_number = any(${array(handedOver, 'text')})`)
+      .returning();
+    if (ended.length > 0) await emit(context, tx, 'holderChanged', ended);
+  });
+}

@@ -1,0 +1,57 @@
+import type { TimeZone } from '@electricity-bill/domain/core/time';
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { instant } from '../infra/database/columns';
+
+export const companies = pgTable('companies', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  callCentre: text().notNull(),
+  colour: text(),
+});
+
+export const services = pgTable(
+  'services',
+  {
+    serviceNumber: text().primaryKey(),
+    holderIdHash: text().notNull(),
+    holderChangedAt: instant(),
+    company: text()
+      .notNull()
+      .references(() => companies.id),
+    address: text().notNull(),
+    commune: text().notNull(),
+    /** The commune's name as `fold` gives it. */
+    communeKey: text().notNull(),
+    feeder: text(),
+    tariff: text().notNull(),
+    timeZone: text().$type<TimeZone>().notNull(),
+  },
+  table => [index().on(table.communeKey), index().on(table.feeder)],
+);
+
+export const links = pgTable(
+  'links',
+  {
+    id: uuid().notNull().defaultRandom(),
+    userId: integer()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    serviceNumber: text()
+      .notNull()
+      .references(() => services.serviceNumber),
+    alias: text(),
+    linkedAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.serviceNumber] }),
+    index().on(table.serviceNumber, table.userId),
+  ],
+);
