@@ -1,0 +1,24 @@
+import type { ImportReply } from '@electricity-bill/domain/core/lists';
+import type { Server } from '@electricity-bill/server/server';
+import { companies } from '@electricity-bill/server/services/tables';
+import { DEMO_COMPANIES, DEMO_SERVICES } from './catalogue';
+
+/** Loads the demo data through the back office's own routes, unless the sandbox has data. */
+export async function seedDemo({ app, context }: Server): Promise<void> {
+  if ((await context.db.$count(companies)) > 0) return;
+
+  async function load(kind: string, records: object[]): Promise<void> {
+    const reply = await app.inject({
+      method: 'POST',
+      url: `/v1/backoffice/${kind}`,
+      headers: { authorization: `Bearer ${context.settings.BACKOFFICE_KEY}` },
+      body: records,
+    });
+    if (reply.json<ImportReply>().accepted !== records.length) {
+      throw new Error(`The demo ${kind} were refused: ${reply.body}`);
+    }
+  }
+
+  await load('companies', DEMO_COMPANIES);
+  await load('services', DEMO_SERVICES);
+}

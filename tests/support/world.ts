@@ -1,0 +1,81 @@
+import { deepStrictEqual } from 'node:assert';
+import { type Sandbox, startSandbox } from '@electricity-bill/sandbox/sandbox';
+import type { Api } from '@electricity-bill/server/infra/area';
+import { rows } from '@electricity-bill/server/infra/database/sql';
+import { sql } from 'drizzle-orm';
+import { createDatabase } from './database';
+import { Driver } from './driver';
+
+const asJson = (value: unknown) => JSON.parse(JSON.stringify(value));
+
+/** Turns a reply that misses its schema, or has a field beyond it, into a 500. */
+function checkReplies(app: Api) {
+  app.addHook('preSerialization', async (request, reply, payload) => {
+    const schema = (request.routeOptions.schema?.response as any)?.[
+      reply.statusCode
+    ];
+    try {
+      if (schema)
+        deepStrictEqual(asJson(payload), asJson(schema.parse(asJson(payload))));
+    } catch (error) {
+      console.error(`${request.routeOptions.url} broke its schema: ${error}`);
+      throw error;
+    }
+  });
+}
+
+/** An empty sandbox in this process, on the real database, behind real HTTP. */
+export class World extends Driver {
+  sandbox: Sandbox;
+  /** Every line that the server has logged. */
+  logs: string[];
+  close: () => Promise<void>;
+
+  constructor(sandbox: Sandbox, logs: string[], close: () => Promise<void>) {
+    super(sandbox.url);
+    this.sandbox = sandbox;
+    this.logs = logs;
+    this.close = close;
+  }
+
+  get context() {
+    return this.sandbox.server.context;
+  }
+
+  /** Back to an empty sandbox at the real time. Ids and positions go on counting. */
+  async reset() {
+    const { db, worker } = this.context;
+    await worker.idle();
+    const tables = await rows<{ name: string }>(
+      db,
+      sql`select tablename as name from pg_tables where schemaname = 'public'`,
+    );
+    await db.execute(
+      sql.raw(`truncate ${tables.map(({ name }) => `"${name}"`).join(', ')}`),
+    );
+    this.sandbox.clock.set(Date.now());
+    this.sandbox.mailBox.down = false;
+    this.sandbox.mailBox.empty();
+    this.logs.length = 0;
+    await this.controls.put('/faults', { mode: 'none' });
+  }
+}
+
+export async function startWorld({ webApp = false, env = {} } = {}) {
+  const database = await createDatabase();
+  const logs: string[] = [];
+  const write = (line: string) => {
+    logs.push(line);
+    if (JSON.parse(line).level >= 50) console.error(line);
+  };
+  const sandbox = await startSandbox({
+    env: { PORT: '0', DEMO_DATA: '0', ...database.env, ...env },
+    webApp,
+    logTo: { write },
+    extend: checkReplies,
+  });
+  return new World(sandbox, logs, async () => {
+    await sandbox.close();
+    await database.drop();
+  });
+}
