@@ -1,4 +1,5 @@
 CREATE SEQUENCE "public"."feed_position" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."ticket_number" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "account_mail" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "account_mail_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"sealed_letter" text NOT NULL,
@@ -41,9 +42,37 @@ CREATE TABLE "balances" (
 	"last_billed_clp" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" integer,
+	"service_number" text NOT NULL,
+	"category" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"position" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"key" text NOT NULL,
 	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ticket" text DEFAULT 'R-' || nextval('ticket_number') NOT NULL,
+	"user_id" integer,
+	"service_number" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"description" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"photo_keys" text[] DEFAULT '{}' NOT NULL,
+	"photo_digests" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	"position" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -76,12 +105,21 @@ CREATE TABLE "services" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_company_companies_id_fk" FOREIGN KEY ("company") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE position is not null;--> statement-breakpoint
+CREATE INDEX "messages_user_id_index" ON "messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_position_index" ON "messages" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_outage" ON "reports" USING btree ("service_number") WHERE type = 'outage' and status <> 'closed';--> statement-breakpoint
+CREATE INDEX "reports_user_id_created_at_ticket_index" ON "reports" USING btree ("user_id","created_at","ticket");--> statement-breakpoint
+CREATE INDEX "reports_position_index" ON "reports" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "links_service_number_user_id_index" ON "links" USING btree ("service_number","user_id");--> statement-breakpoint
 CREATE INDEX "services_commune_key_index" ON "services" USING btree ("commune_key");--> statement-breakpoint
 CREATE INDEX "services_feeder_index" ON "services" USING btree ("feeder");
