@@ -3,34 +3,82 @@ import * as z from 'zod';
 import { date, pesos } from '../core/fields';
 import { billFields } from './records';
 
+// A sum or a difference of pesos may pass the limit on a single amount.
+const derivedPesos = z.int();
+
+const changeCause = z.enum(['days', 'use', 'price', 'fixed', 'tax', 'other']);
+export type ChangeCause = z.infer<typeof changeCause>;
+
 const comparison = z.object({
   billId: z.string(),
-  differenceClp: pesos,
-  parts: z.array(
-    z.object({
-      cause: z.enum(['days', 'use', 'price', 'fixed', 'tax', 'other']),
-      amountClp: pesos,
-    }),
-  ),
+  differenceClp: derivedPesos,
+  parts: z.array(z.object({ cause: changeCause, amountClp: derivedPesos })),
+  otherCharges: z
+    .array(z.object({ label: z.string(), amountClp: derivedPesos }))
+    .describe('The largest changes within the part `other`, by name'),
+  earlier: z
+    .object({
+      period: z.string(),
+      kwh: z.number(),
+      energyClp: derivedPesos,
+      days: z.int().optional(),
+      basis: z.enum(['estimate', 'catchUp']).optional(),
+    })
+    .describe('The figures of the bill compared with'),
 });
+export type Comparison = z.infer<typeof comparison>;
+
+const findingCode = z.enum([
+  'READINGS_MISMATCH',
+  'READING_GAP',
+  'LINE_MISMATCH',
+  'VAT_MISMATCH',
+]);
+export type FindingCode = z.infer<typeof findingCode>;
+
+const finding = z.object({
+  code: findingCode,
+  stated: z.number().describe('The figure on the bill'),
+  expected: z.number().describe('The figure that its other data give'),
+  line: z.int().optional().describe('An index into `lines`'),
+});
+export type Finding = z.infer<typeof finding>;
+
+const catchUp = z.object({
+  periods: z.array(z.string()).describe('The months corrected, oldest first'),
+  estimatedKwh: z.number().describe('What those months were billed'),
+});
+export type CatchUp = z.infer<typeof catchUp>;
+
+const monthOfUse = z.object({
+  period: z.string(),
+  kwh: z.number(),
+  estimated: z.literal(true).optional(),
+});
+export type MonthOfUse = z.infer<typeof monthOfUse>;
 
 /** What follows from the bill and the service's earlier bills. */
 export const billAnalysis = z.object({
-  groups: z.object({ energy: pesos, fixed: pesos, tax: pesos, other: pesos }),
+  groups: z.object({
+    energy: derivedPesos,
+    fixed: derivedPesos,
+    tax: derivedPesos,
+    other: derivedPesos,
+  }),
   comparison: z.object({
     previous: comparison.optional(),
     lastYear: comparison.optional(),
   }),
-  findings: z.array(
-    z.object({
-      code: z.enum([
-        'READINGS_MISMATCH',
-        'READING_GAP',
-        'LINE_MISMATCH',
-        'VAT_MISMATCH',
-      ]),
-    }),
-  ),
+  findings: z.array(finding),
+  passedChecks: z
+    .array(findingCode)
+    .describe('The checks that had the data to run, and found nothing'),
+  catchUp: catchUp
+    .optional()
+    .describe('On the first real reading after estimates'),
+  history: z
+    .array(monthOfUse)
+    .describe('The billed months among the 13 that end here, oldest first'),
 });
 export type BillAnalysis = z.infer<typeof billAnalysis>;
 
