@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { date, instant, pesos, recordId } from '../core/fields';
+import { PAYMENT_STATES, REJECTIONS } from './states';
+
+export const MAX_BILLS_PER_PAYMENT = 500;
+
+export const paymentRequest = z.object({
+  billIds: z.array(recordId).min(1).max(MAX_BILLS_PER_PAYMENT),
+});
+export type PaymentRequest = z.infer<typeof paymentRequest>;
+
+/** What a card payment charges for one bill. Earlier debt has no period. */
+const paymentItem = z.object({
+  id: z.string(),
+  period: z.string().nullable(),
+  amountClp: pesos,
+});
+export type PaymentItem = z.infer<typeof paymentItem>;
+
+/** A card payment, whose method is `webpay`, or one made elsewhere and imported. */
+export const payment = z.object({
+  id: z.string(),
+  serviceNumber: z.string(),
+  billIds: z.array(z.string()),
+  amountClp: pesos,
+  method: z.string(),
+  state: z.enum(PAYMENT_STATES),
+  createdAt: instant,
+  settledAt: instant.optional(),
+  reversedAt: instant.optional(),
+  rejection: z.enum(REJECTIONS).optional(),
+  order: z.string().optional(),
+  authCode: z.string().optional(),
+  items: z.array(paymentItem).optional(),
+  expiresAt: instant.optional().describe('While it is unfinished'),
+  confirming: z
+    .literal(true)
+    .optional()
+    .describe('The card may have been charged; the gateway has yet to say'),
+  gatewayToken: z.string().optional().describe('Hidden from other users'),
+  gatewayUrl: z.string().optional().describe('For the payer alone'),
+});
+export type Payment = z.infer<typeof payment>;
+
+/** A bill, or the earlier debt, with something left to pay. */
+const payable = paymentItem.extend({ dueDate: date, overdue: z.boolean() });
+export type Payable = z.infer<typeof payable>;
+
+export const payables = z.object({
+  items: z.array(payable).describe('Oldest first'),
+  unfinished: payment.optional().describe('The payment that locks them'),
+});
+export type Payables = z.infer<typeof payables>;
