@@ -57,6 +57,31 @@ CREATE TABLE "attempts" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"service_number" text NOT NULL,
+	"company" text NOT NULL,
+	"user_id" integer,
+	"bill_ids" text[] NOT NULL,
+	"items" jsonb NOT NULL,
+	"amount_clp" bigint NOT NULL,
+	"state" text NOT NULL,
+	"rejection" text,
+	"buy_order" text NOT NULL,
+	"session_id" text NOT NULL,
+	"gateway_token" text NOT NULL,
+	"gateway_page" text NOT NULL,
+	"auth_code" text,
+	"imported_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"commit_sent_at" timestamp with time zone,
+	"settled_at" timestamp with time zone,
+	"reversed_at" timestamp with time zone,
+	"position" bigint NOT NULL,
+	CONSTRAINT "card_payments_buyOrder_unique" UNIQUE("buy_order"),
+	CONSTRAINT "card_payments_gatewayToken_unique" UNIQUE("gateway_token")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket" text DEFAULT 'R-' || nextval('ticket_number') NOT NULL,
@@ -107,6 +132,8 @@ CREATE TABLE "services" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -117,6 +144,11 @@ CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE po
 CREATE INDEX "messages_user_id_index" ON "messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_position_index" ON "messages" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "card_payments_unfinished" ON "card_payments" USING btree ("service_number") WHERE state in ('created', 'pending');--> statement-breakpoint
+CREATE INDEX "card_payments_service_number_created_at_index" ON "card_payments" USING btree ("service_number","created_at");--> statement-breakpoint
+CREATE INDEX "card_payments_user_id_index" ON "card_payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "card_payments_imported_id_index" ON "card_payments" USING btree ("imported_id");--> statement-breakpoint
+CREATE INDEX "card_payments_position_index" ON "card_payments" USING btree ("position");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_outage" ON "reports" USING btree ("service_number") WHERE type = 'outage' and status <> 'closed';--> statement-breakpoint
 CREATE INDEX "reports_user_id_created_at_ticket_index" ON "reports" USING btree ("user_id","created_at","ticket");--> statement-breakpoint
 CREATE INDEX "reports_position_index" ON "reports" USING btree ("position");--> statement-breakpoint
