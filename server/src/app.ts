@@ -1,4 +1,5 @@
 import { Refusal } from '@electricity-bill/domain/core/errors';
+import { MINUTE } from '@electricity-bill/domain/core/time';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, {
@@ -12,8 +13,12 @@ import type { Api, Routes } from './infra/area';
 import { requireBackofficeKey } from './infra/backofficeKey';
 import type { Context } from './infra/context';
 import { asRefusal, refuse, validateWithZod } from './infra/replies';
+import { addMetrics } from './operations/metrics';
 
 const MAX_BODY_BYTES = 64 * 1024;
+
+/** Time enough to send a photo over the weakest signal. */
+const REQUEST_TIMEOUT = 5 * MINUTE;
 
 /** Below about one packet, compressing saves no time on a weak signal. */
 const COMPRESS_FROM_BYTES = 1400;
@@ -21,6 +26,8 @@ const COMPRESS_FROM_BYTES = 1400;
 function createApi(context: Context): Api {
   const app: Api = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT,
+    trustProxy: context.settings.TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: (error, _request, reply) =>
       refuse(reply, new Refusal('INVALID_INPUT', error.message)),
@@ -64,6 +71,7 @@ export async function buildApp(
 ): Promise<Api> {
   const app = createApi(context);
   extend?.(app);
+  addMetrics(app, context);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
@@ -114,7 +122,6 @@ export async function buildApp(
       requireBackofficeKey(context),
     ]);
   }
-  app.get('/health', async () => ({ status: 'ok' }));
   app.get('/openapi.json', { schema: { hide: true } }, async () =>
     app.swagger(),
   );

@@ -3,6 +3,7 @@ import { AREAS } from './areas';
 import type { Api } from './infra/area';
 import { type Context, openContext, type Surroundings } from './infra/context';
 import { startSchedule } from './infra/schedule';
+import { requireSameSecret } from './operations/secretCheck';
 
 export interface Server {
   app: Api;
@@ -18,6 +19,10 @@ export async function createServer(
   extend?: (app: Api) => void,
 ): Promise<Server> {
   const context = await openContext(surroundings, AREAS);
+  await requireSameSecret(context).catch(async (error: unknown) => {
+    await context.close();
+    throw error;
+  });
   const app = await buildApp(context, extend);
   let stopSchedule: (() => Promise<void>) | undefined;
   return {

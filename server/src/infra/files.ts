@@ -1,29 +1,66 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { SECOND } from '@electricity-bill/domain/core/time';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Settings } from './settings';
+
+const S3_TIMEOUT = 10 * SECOND;
 
 export interface FileStore {
   disk: Disk;
   close(): Promise<void>;
 }
 
-function inFolder(location: string): Disk {
-  return new Disk(new FSDriver({ location, visibility: 'private' }));
+/** flydrive writes in place and never syncs, so a crash could leave half of an acknowledged file. */
+class WholeFiles extends FSDriver {
+  override async put(
+    key: string,
+    contents: string | Uint8Array,
+  ): Promise<void> {
+    const draftKey = `${key}.${randomUUID()}`;
+    const folder = String(this.options.location);
+    await super.put(draftKey, contents);
+    const draft = await open(path.join(folder, draftKey), 'r+');
+    await draft.sync().finally(() => draft.close());
+    await rename(path.join(folder, draftKey), path.join(folder, key));
+  }
 }
 
-export async function openFiles({
-  FILES_DIR,
-  DATA_DIR,
-}: Settings): Promise<FileStore> {
-  if (FILES_DIR || DATA_DIR !== 'memory') {
-    return {
-      disk: inFolder(FILES_DIR ?? path.join(DATA_DIR, 'files')),
-      close: async () => {},
-    };
-  }
+function inFolder(location: string): Disk {
+  return new Disk(new WholeFiles({ location, visibility: 'private' }));
+}
+
+/** The S3 client takes its credentials from the usual `AWS_…` variables. */
+async function inBucket(
+  bucket: string,
+  { S3_ENDPOINT, S3_REGION }: Settings,
+): Promise<Disk> {
+  const { S3Driver } = await import('flydrive/drivers/s3');
+  return new Disk(
+    new S3Driver({
+      bucket,
+      endpoint: S3_ENDPOINT,
+      region: S3_REGION,
+      forcePathStyle: Boolean(S3_ENDPOINT),
+      visibility: 'private',
+      supportsACL: false,
+      requestHandler: {
+        connectionTimeout: S3_TIMEOUT,
+        socketTimeout: S3_TIMEOUT,
+      },
+    }),
+  );
+}
+
+export async function openFiles(settings: Settings): Promise<FileStore> {
+  const { S3_BUCKET, FILES_DIR, DATA_DIR } = settings;
+  const close = async (): Promise<void> => {};
+  if (S3_BUCKET) return { disk: await inBucket(S3_BUCKET, settings), close };
+  if (FILES_DIR || DATA_DIR !== 'memory')
+    return { disk: inFolder(FILES_DIR ?? path.join(DATA_DIR, 'files')), close };
   const folder = await mkdtemp(path.join(tmpdir(), 'electricity-bill-'));
   return {
     disk: inFolder(folder),

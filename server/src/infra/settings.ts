@@ -37,6 +37,10 @@ const serverSettings = commonSettings.extend({
   }),
   MAIL_FROM: z.string('is required'),
   FILES_DIR: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  TRUSTED_PROXIES: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof serverSettings>;
@@ -55,6 +59,24 @@ export function readEnvironment<Values>(
   return result.data;
 }
 
+/** On an instance's own disk, photos and PDFs would be out of the others' reach. */
+function sharesFiles({
+  DATABASE_URL,
+  DATA_DIR,
+  FILES_DIR,
+  S3_BUCKET,
+}: Settings): boolean {
+  return (
+    !DATABASE_URL || DATA_DIR === 'memory' || Boolean(FILES_DIR ?? S3_BUCKET)
+  );
+}
+
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  return readEnvironment(serverSettings, env);
+  return readEnvironment(
+    serverSettings.refine(
+      sharesFiles,
+      'With DATABASE_URL, set FILES_DIR or S3_BUCKET to a store that every instance shares.',
+    ),
+    env,
+  );
 }
