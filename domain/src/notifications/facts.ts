@@ -1,0 +1,86 @@
+// What a notice says, before it is put into words. Instants are milliseconds.
+
+export const NOTIFICATION_TYPES = [
+  'scheduledCut',
+  'fault',
+  'overdue',
+  'supplyStatus',
+  'general',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** The back office's own words, passed on as they are. */
+export interface Explanation {
+  cause?: string | null;
+  message?: string | null;
+}
+
+export interface CutHours {
+  startsAt: number;
+  endsAt: number;
+}
+
+export interface Cut extends CutHours, Explanation {
+  interruptionId: string;
+  urgent?: boolean;
+}
+
+export interface Fault extends Explanation {
+  interruptionId: string;
+  startsAt: number;
+  /** Left unsaid if it had already passed when the notice was sent. */
+  estimatedRestore?: number | null;
+}
+
+export interface BillDue {
+  billId: string;
+  period: string;
+  dueDate: string;
+}
+
+export interface FactsByKind {
+  cutAnnounced: Cut;
+  cutMoved: Cut & { previous?: CutHours };
+  cutCancelled: Cut;
+  /** The service was taken out of the cut's area. */
+  cutLeft: Cut;
+  /** The first that a user hears of a fault. */
+  faultPublished: Fault & { possible?: boolean };
+  faultConfirmed: Fault;
+  faultWithdrawn: { interruptionId: string };
+  faultLeft: { interruptionId: string };
+  estimate: { interruptionId: string; estimatedRestore: number };
+  /** Ends a fault or a cut. With another under way, it does not say that the power is back. */
+  restored: {
+    interruptionId: string;
+    restoredAt: number;
+    anotherContinues: boolean;
+  };
+  overdue: BillDue & { day: 1 | 7; remainingClp: number };
+  newBill: BillDue & { amountClp: number };
+  general: { title: string; body: string };
+  holderChanged: object;
+}
+
+export type NoticeKind = keyof FactsByKind;
+
+export type NoticeFacts<Kind extends NoticeKind = NoticeKind> = {
+  [Each in Kind]: { kind: Each } & FactsByKind[Each];
+}[Kind];
+
+export const TYPE_OF: Record<NoticeKind, NotificationType> = {
+  cutAnnounced: 'scheduledCut',
+  cutMoved: 'scheduledCut',
+  cutCancelled: 'scheduledCut',
+  cutLeft: 'scheduledCut',
+  faultPublished: 'fault',
+  faultConfirmed: 'fault',
+  faultWithdrawn: 'supplyStatus',
+  faultLeft: 'supplyStatus',
+  estimate: 'supplyStatus',
+  restored: 'supplyStatus',
+  overdue: 'overdue',
+  newBill: 'general',
+  general: 'general',
+  holderChanged: 'general',
+};

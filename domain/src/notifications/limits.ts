@@ -1,0 +1,11 @@
+import { DAY, MINUTE, SECOND } from '../core/time';
+
+export const MAX_STREAMS_PER_USER = 10;
+
+/** Under the half minute after which some proxies and carriers cut a quiet connection. */
+export const HEARTBEAT = 25 * SECOND;
+
+/** A fault's first notice is mailed if no device has collected it in this time. */
+export const COLLECTION_WAIT = 5 * MINUTE;
+
+export const NOTICE_LIFETIME = 400 * DAY;

@@ -1,0 +1,112 @@
+import * as z from 'zod';
+import { instant, serviceNumber, text } from '../core/fields';
+import { feedQuery, MAX_PAGE } from '../core/lists';
+import { NOTIFICATION_TYPES } from './facts';
+
+const notificationType = z.enum(NOTIFICATION_TYPES);
+
+export const notificationId = z
+  .string()
+  .regex(/^\d{1,15}$/, 'must be the id of a notification');
+
+export const notification = z.object({
+  id: z.string().describe('Digits. A later notification has a greater number'),
+  userId: z.string(),
+  serviceNumber: z.string(),
+  serviceName: z.string(),
+  type: notificationType,
+  title: z.string(),
+  body: z.string(),
+  target: z
+    .string()
+    .optional()
+    .describe('`/services/{n}/supply` or `/bills/{id}`: what a tap opens'),
+  interruptionId: z.string().optional(),
+  billId: z.string().optional(),
+  thread: z
+    .string()
+    .describe('In the tray, it replaces an earlier one of the same thread'),
+  alert: z
+    .enum(['sound', 'silent', 'none'])
+    .describe('`none` when the user has switched its type off'),
+  read: z.boolean(),
+  sentAt: instant,
+});
+export type Notification = z.infer<typeof notification>;
+
+export const unreadCounts = z.object({
+  unread: z
+    .record(z.string(), z.int())
+    .describe('By service number. A service with none is left out'),
+});
+export type UnreadCounts = z.infer<typeof unreadCounts>;
+
+export const inboxQuery = feedQuery.extend({
+  collect: z
+    .stringbool()
+    .default(true)
+    .describe('False if the user will not see these, so that mail still goes'),
+});
+export type InboxQuery = z.infer<typeof inboxQuery>;
+
+export const inboxPage = z.object({
+  items: z.array(notification),
+  next: z.string().optional(),
+  checkpoint: z.int().describe('The `since` of the next sync'),
+  ...unreadCounts.shape,
+});
+export type InboxPage = z.infer<typeof inboxPage>;
+
+export const readRequest = z.object({
+  ids: z.array(notificationId).min(1).max(MAX_PAGE),
+});
+export type ReadRequest = z.infer<typeof readRequest>;
+
+/** `upTo` keeps a request that waited offline from marking what arrived since. */
+export const readAllRequest = z.object({
+  upTo: notificationId.optional(),
+  serviceNumber: serviceNumber.optional(),
+});
+export type ReadAllRequest = z.infer<typeof readAllRequest>;
+
+export const preferences = z.object({
+  types: z.record(notificationType, z.boolean()),
+  email: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferences>;
+
+export const preferenceChanges = z.strictObject({
+  types: z.partialRecord(notificationType, z.boolean()).optional(),
+  email: z.boolean().optional(),
+});
+export type PreferenceChanges = z.infer<typeof preferenceChanges>;
+
+export const deviceRequest = z.object({
+  pushToken: text(1, 500),
+  platform: text(1, 20),
+});
+export type DeviceRequest = z.infer<typeof deviceRequest>;
+
+export const device = deviceRequest.extend({
+  userId: z.string(),
+  updatedAt: instant,
+});
+export type Device = z.infer<typeof device>;
+
+export const streamQuery = z.object({
+  watch: z
+    .stringbool()
+    .default(false)
+    .describe(
+      'For a client that syncs on each event: adds `muted` and `supply` events, and leaves collecting to the sync',
+    ),
+});
+
+export const streamHeaders = z.looseObject({
+  'last-event-id': notificationId.or(z.literal('')).optional(),
+});
+
+/** The data of a `supply` event. With no number, any of the user's services may have changed. */
+export interface SupplySignal {
+  serviceNumber?: string;
+}
