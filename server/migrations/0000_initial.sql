@@ -57,6 +57,56 @@ CREATE TABLE "attempts" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "collections" (
+	"user_id" integer PRIMARY KEY NOT NULL,
+	"inbox_id" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" text NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "inbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sent_at" timestamp with time zone NOT NULL,
+	"user_id" integer NOT NULL,
+	"notice_id" integer NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"service_number" text NOT NULL,
+	"former_name" text,
+	CONSTRAINT "inbox_userId_noticeId_serviceNumber_unique" UNIQUE("user_id","notice_id","service_number")
+);
+--> statement-breakpoint
+CREATE TABLE "mailings" (
+	"first_id" bigint PRIMARY KEY NOT NULL,
+	"last_id" bigint NOT NULL,
+	"unless_collected" boolean NOT NULL,
+	"due_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notice_mail" (
+	"inbox_id" bigint PRIMARY KEY NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"next_try_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notices_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"key" text NOT NULL,
+	"facts" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notices_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" integer PRIMARY KEY NOT NULL,
+	"muted" text[] DEFAULT '{}' NOT NULL,
+	"email" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"secret_check" text NOT NULL
@@ -137,6 +187,9 @@ CREATE TABLE "services" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_token_hash_sessions_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -149,6 +202,7 @@ CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE po
 CREATE INDEX "messages_user_id_index" ON "messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_position_index" ON "messages" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE INDEX "notice_mail_next_try_at_inbox_id_index" ON "notice_mail" USING btree ("next_try_at","inbox_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_payments_unfinished" ON "card_payments" USING btree ("service_number") WHERE state in ('created', 'pending');--> statement-breakpoint
 CREATE INDEX "card_payments_service_number_created_at_index" ON "card_payments" USING btree ("service_number","created_at");--> statement-breakpoint
 CREATE INDEX "card_payments_user_id_index" ON "card_payments" USING btree ("user_id");--> statement-breakpoint
