@@ -1,12 +1,102 @@
+// What customers read about their supply.
 import * as z from 'zod';
 import { instant } from '../core/fields';
+import { STAGES } from './stages';
+
+export const interruptionKind = z.enum(['fault', 'scheduledCut']);
+export type InterruptionKind = z.infer<typeof interruptionKind>;
+
+/** What the back office says of an interruption at one time. */
+const statement = z.object({
+  startsAt: instant,
+  endsAt: instant.optional().describe("A cut's planned end"),
+  stage: z.enum(STAGES).optional().describe('Faults only'),
+  estimatedRestore: instant.optional(),
+  cause: z.string().optional(),
+  message: z.string().optional(),
+});
+export type Statement = z.infer<typeof statement>;
+
+/** An interruption as it concerns one service. */
+export const interruption = statement.extend({
+  id: z.string(),
+  kind: interruptionKind,
+  urgent: z.boolean().describe('A cut announced with under 48 hours to go'),
+  moved: z.boolean().describe('A cut whose hours are not the first announced'),
+  customersAffected: z
+    .int()
+    .describe('Services still without power; once over, all that it reached'),
+  restoredAt: instant.optional().describe('For this service'),
+  cancelledAt: instant.optional(),
+  updatedAt: instant,
+});
+export type Interruption = z.infer<typeof interruption>;
+
+/** One update, with all that was said as of it. */
+export const timelineEntry = statement.extend({
+  at: instant,
+  event: z.enum([
+    'published',
+    'updated',
+    'partlyRestored',
+    'restored',
+    'cancelled',
+  ]),
+  changes: z
+    .array(z.enum(['stage', 'estimate', 'hours', 'cause', 'message', 'area']))
+    .describe('What an `updated` entry changed'),
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+export const detailedInterruption = interruption.extend({
+  timeline: z.array(timelineEntry).describe('Newest first'),
+});
+export type DetailedInterruption = z.infer<typeof detailedInterruption>;
 
 export const supplyStatus = z.object({
   serviceNumber: z.string(),
   state: z.enum(['normal', 'scheduledCut', 'fault', 'restored']),
-  message: z.string(),
+  headline: z.enum([
+    'normal',
+    'possibleFault',
+    'fault',
+    'cutUnderWay',
+    'restored',
+    'cutToCome',
+  ]),
+  message: z.string().describe("The back office's own words, if any"),
   startsAt: instant.optional(),
-  estimatedRestore: instant.optional(),
+  endsAt: instant.optional(),
+  estimatedRestore: instant
+    .optional()
+    .describe('For a cut with no estimate, its planned end'),
+  estimatePassed: z.boolean(),
+  restoredAt: instant.optional(),
   updatedAt: instant,
+  checkedAt: instant.describe("The server's time when it answered"),
+  interruptions: z
+    .array(interruption)
+    .describe('All that stand; the first leads'),
 });
 export type SupplyStatus = z.infer<typeof supplyStatus>;
+
+export const supplyDetail = supplyStatus.extend({
+  interruptions: z.array(detailedInterruption),
+  cancelled: z
+    .array(detailedInterruption)
+    .describe('Cuts cancelled and faults withdrawn in the last 24 hours'),
+});
+export type SupplyDetail = z.infer<typeof supplyDetail>;
+
+export const pastInterruption = z.object({
+  id: z.string(),
+  kind: interruptionKind,
+  cause: z.string().optional(),
+  startsAt: instant,
+  endsAt: instant.optional(),
+  restoredAt: instant
+    .optional()
+    .describe('Absent for a cut whose end nobody confirmed'),
+  minutes: z.int().optional().describe('Its length, once restored'),
+});
+export type PastInterruption = z.infer<typeof pastInterruption>;

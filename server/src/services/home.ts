@@ -1,5 +1,6 @@
 import { toIso } from '@electricity-bill/domain/core/time';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { deriveStatus } from '@electricity-bill/domain/supply/status';
 import type { Context } from '../infra/context';
 import { notLinked } from './access';
 
@@ -31,9 +32,9 @@ export async function listLinkedServices(
     linkedAt: toIso(Date.parse(service.linkedAt)),
     supply: {
       serviceNumber: service.serviceNumber,
-      state: 'normal',
-      message: '',
+      ...deriveStatus([], context.now()),
       updatedAt,
+      checkedAt: updatedAt,
     },
   }));
 }

@@ -1,0 +1,118 @@
+// The server and the offline app both derive the status here, so they cannot disagree.
+import { CUT_LAPSES_AFTER, RESTORED_SHOWN_FOR } from './limits';
+import type { Interruption, SupplyStatus } from './schemas';
+
+export type Timing = Pick<
+  Interruption,
+  'kind' | 'startsAt' | 'endsAt' | 'restoredAt' | 'cancelledAt'
+>;
+
+/** In the order in which they lead the status. */
+const PHASES = ['fault', 'cutUnderWay', 'restored', 'cutToCome'] as const;
+export type Phase = (typeof PHASES)[number];
+
+const STATES: Record<Phase, SupplyStatus['state']> = {
+  fault: 'fault',
+  cutUnderWay: 'scheduledCut',
+  restored: 'restored',
+  cutToCome: 'scheduledCut',
+};
+
+export type DerivedStatus<Item extends Interruption> = Omit<
+  SupplyStatus,
+  'serviceNumber' | 'updatedAt' | 'checkedAt' | 'interruptions'
+> & { interruptions: Item[] };
+
+/** When the interruption leaves the screen if nothing more is said. A running fault never does. */
+export function shownUntil(timing: Timing): number {
+  const closedAt = timing.restoredAt ?? timing.cancelledAt;
+  if (closedAt) return Date.parse(closedAt) + RESTORED_SHOWN_FOR;
+  return timing.endsAt
+    ? Date.parse(timing.endsAt) + CUT_LAPSES_AFTER
+    : Infinity;
+}
+
+/** Nothing once the interruption has no bearing on the status. */
+export function phaseOf(timing: Timing, now: number): Phase | undefined {
+  if (now >= shownUntil(timing)) return undefined;
+  if (timing.restoredAt) return 'restored';
+  if (timing.cancelledAt) return undefined;
+  if (timing.kind === 'fault') return 'fault';
+  return now >= Date.parse(timing.startsAt) ? 'cutUnderWay' : 'cutToCome';
+}
+
+export function isUnderWay(timing: Timing, now: number): boolean {
+  const phase = phaseOf(timing, now);
+  return phase === 'fault' || phase === 'cutUnderWay';
+}
+
+/** Under way or still to come. */
+export function stands(timing: Timing, now: number): boolean {
+  return (phaseOf(timing, now) ?? 'restored') !== 'restored';
+}
+
+/** When the power should be back: the estimate, else a cut's planned end. */
+export function expectedEnd(interruption: Interruption): string | undefined {
+  return interruption.estimatedRestore ?? interruption.endsAt;
+}
+
+export function estimateHasPassed(
+  interruption: Interruption,
+  now: number,
+): boolean {
+  const end = expectedEnd(interruption);
+  return !!end && isUnderWay(interruption, now) && now > Date.parse(end);
+}
+
+/** A service's status at `now`. Give it the `interruptions` of an earlier answer to move that on. */
+export function deriveStatus<Item extends Interruption>(
+  all: readonly Item[],
+  now: number,
+): DerivedStatus<Item> {
+  const ranked = all
+    .flatMap(item => {
+      const phase = phaseOf(item, now);
+      return phase ? { item, phase } : [];
+    })
+    .sort(
+      (a, b) =>
+        PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase) ||
+        Date.parse(a.item.startsAt) - Date.parse(b.item.startsAt) ||
+        (a.item.id < b.item.id ? -1 : 1),
+    );
+  const interruptions = ranked.map(({ item }) => item);
+  if (!ranked[0]) {
+    return {
+      state: 'normal',
+      headline: 'normal',
+      message: '',
+      estimatePassed: false,
+      interruptions,
+    };
+  }
+  const { item, phase } = ranked[0];
+  const equals = ranked.flatMap(other =>
+    other.phase === phase ? other.item : [],
+  );
+  const restored = phase === 'restored';
+  return {
+    state: STATES[phase],
+    headline: equals.every(
+      ({ stage }) => phase === 'fault' && stage === 'possible',
+    )
+      ? 'possibleFault'
+      : phase,
+    message: item.message ?? item.cause ?? '',
+    startsAt: item.startsAt,
+    endsAt: item.endsAt,
+    estimatedRestore: restored ? undefined : expectedEnd(item),
+    estimatePassed: estimateHasPassed(item, now),
+    // The power came back with the last repair, whichever interruption began first.
+    restoredAt: restored
+      ? equals
+          .map(({ restoredAt }) => restoredAt!)
+          .reduce((a, b) => (Date.parse(a) > Date.parse(b) ? a : b))
+      : undefined,
+    interruptions,
+  };
+}
