@@ -1,0 +1,76 @@
+import { MINUTE, SECOND } from '@electricity-bill/domain/core/time';
+import {
+  onlineManager,
+  QueryClient,
+  type FetchQueryOptions,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { isTemporary } from './errors';
+import type { Storage } from './storage';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: Infinity,
+      // Try even when the phone says it is offline: a failure settles, a paused query never does.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) =>
+        failures < 1 && isTemporary(error) && onlineManager.isOnline(),
+      refetchInterval: ({ state }) => isTemporary(state.error) && 30 * SECOND,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+interface StoredQuery {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+/** Raise the number when a release can no longer read what an earlier one stored. */
+const PREFIX = 'query/1/';
+
+let stopSaving: (() => void) | undefined;
+
+/** Loads a user's stored queries, and from then on stores each one that changes. */
+export async function openCache(storage: Storage): Promise<void> {
+  const stored = await storage.readAll<StoredQuery>(PREFIX);
+  closeCache();
+  for (const { queryKey, data, updatedAt } of stored) {
+    // Data dated ahead of a clock that was set back would never go stale.
+    queryClient.setQueryData(queryKey, data, {
+      updatedAt: Math.min(updatedAt, Date.now()),
+    });
+  }
+  stopSaving = queryClient.getQueryCache().subscribe(event => {
+    const { queryKey, queryHash, state, meta } = event.query;
+    if (event.type === 'removed') {
+      storage.remove(PREFIX + queryHash).catch(console.warn);
+    } else if (
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      meta?.stored !== false
+    ) {
+      storage.writeLater(PREFIX + queryHash, {
+        queryKey,
+        data: state.data,
+        updatedAt: state.dataUpdatedAt,
+      } satisfies StoredQuery);
+    }
+  });
+}
+
+/** Empties the memory and leaves the storage as it is. */
+export function closeCache(): void {
+  stopSaving?.();
+  queryClient.clear();
+}
+
+/** For fetching ahead: asks the server only if the copy is old or was invalidated. */
+export function fetchIfOld<Data, Key extends QueryKey>(
+  query: FetchQueryOptions<Data, Error, Data, Key>,
+): Promise<Data> {
+  return queryClient.fetchQuery({ ...query, staleTime: 15 * MINUTE });
+}

@@ -1,0 +1,41 @@
+import type {
+  LinkedService,
+  LinkRequest,
+} from '@electricity-bill/domain/services/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { queryClient } from './cache';
+import { api, getAll } from './client';
+import { selectService } from './selection';
+
+export const servicesQuery = queryOptions({
+  queryKey: ['services'],
+  queryFn: () => getAll<LinkedService>('/services'),
+});
+
+/**
+ * The key of a query about one service. Such queries are refreshed when the service's
+ * balance changes, and dropped when it is no longer linked.
+ */
+export function serviceKey(serviceNumber: string, ...rest: string[]): string[] {
+  return ['service', serviceNumber, ...rest];
+}
+
+const NONE: LinkedService[] = [];
+
+export function cachedServices(): LinkedService[] {
+  return queryClient.getQueryData(servicesQuery.queryKey) ?? NONE;
+}
+
+export function refreshServices(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: servicesQuery.queryKey });
+}
+
+export async function linkService(request: LinkRequest): Promise<void> {
+  const linked = await api.post<LinkedService>('/services', request);
+  await queryClient.cancelQueries({ queryKey: servicesQuery.queryKey });
+  queryClient.setQueryData(servicesQuery.queryKey, (services = []) => [
+    linked,
+    ...services.filter(other => other.serviceNumber !== linked.serviceNumber),
+  ]);
+  selectService(linked.serviceNumber);
+}

@@ -1,0 +1,49 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+const database = createAsyncStorage('electricity-bill');
+
+/** JSON values under one prefix. Android cannot read back a value over about 2 MB. */
+export interface Storage {
+  read<Value>(key: string): Promise<Value | undefined>;
+  /** Every value whose key starts with `start`. */
+  readAll<Value>(start: string): Promise<Value[]>;
+  /** Rejects when the phone is full. */
+  write(key: string, value: unknown): Promise<void>;
+  /** For what can be had again, and so is not worth an error when the phone is full. */
+  writeLater(key: string, value: unknown): void;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+function storageAt(prefix: string): Storage {
+  const keysFrom = async (start: string): Promise<string[]> =>
+    (await database.getAllKeys()).filter(key => key.startsWith(prefix + start));
+  const write: Storage['write'] = (key, value) =>
+    database.setItem(prefix + key, JSON.stringify(value));
+
+  return {
+    async read(key) {
+      const json = await database.getItem(prefix + key);
+      return json === null ? undefined : JSON.parse(json);
+    },
+    async readAll(start) {
+      const entries = await database.getMany(await keysFrom(start));
+      return Object.values(entries).flatMap(json =>
+        json === null ? [] : [JSON.parse(json)],
+      );
+    },
+    write,
+    writeLater(key, value) {
+      write(key, value).catch(console.warn);
+    },
+    remove: key => database.removeItem(prefix + key),
+    clear: async () => database.removeMany(await keysFrom('')),
+  };
+}
+
+export const phoneStorage = storageAt('phone/');
+
+/** Kept through a 401, unseen by other users, and cleared when this user signs out. */
+export function userStorage(userId: string): Storage {
+  return storageAt(`user/${userId}/`);
+}

@@ -1,0 +1,64 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { reportCrash } from '../api/crashReports';
+import { commonStrings } from '../i18n/common';
+import { useStrings } from '../i18n/strings';
+import { themedStyles } from '../theme/theme';
+import { SPACE } from '../theme/tokens';
+import { Button } from './Button';
+import { EmptyState } from './states';
+
+interface Props extends PropsWithChildren {
+  /** Offers a way out of a screen that keeps failing. */
+  onBack?: () => void;
+}
+
+function Crashed({
+  onRetry,
+  onBack,
+}: Props & { onRetry: () => void }): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <ScrollView contentContainerStyle={useStyles().page}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('crashTitle')}
+        message={t('crashMessage')}
+        action={{ label: t('retry'), onPress: onRetry }}
+      />
+      {onBack && <Button variant="plain" label={t('back')} onPress={onBack} />}
+    </ScrollView>
+  );
+}
+
+export class ErrorBoundary extends Component<Props, { crashed: boolean }> {
+  state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    reportCrash(error);
+  }
+
+  render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <Crashed
+        onRetry={() => this.setState({ crashed: false })}
+        onBack={this.props.onBack}
+      />
+    );
+  }
+}
+
+const useStyles = themedStyles(colours => ({
+  page: {
+    flexGrow: 1,
+    padding: SPACE.xl,
+    paddingBottom: 48,
+    backgroundColor: colours.page,
+  },
+}));

@@ -1,0 +1,62 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColours } from '../theme/theme';
+import { RADIUS, type Colour, type Tone } from '../theme/tokens';
+
+/** Write names out in full: the browser build keeps only those quoted in the source. */
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  colour?: Colour;
+}
+
+/** Always decoration: the words beside it, or its button's label, carry the meaning. */
+export function Icon({
+  name,
+  size = 24,
+  colour = 'text',
+}: IconProps): ReactNode {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColours()[colour]}
+    />
+  );
+}
+
+interface IconCircleProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+export function IconCircle({
+  name,
+  size = 44,
+  tone = 'primary',
+}: IconCircleProps): ReactNode {
+  const backgroundColor = useColours()[`${tone}Tint`];
+  return (
+    <View
+      style={[styles.circle, { width: size, height: size, backgroundColor }]}
+    >
+      <Icon name={name} size={Math.round(size * 0.54)} colour={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

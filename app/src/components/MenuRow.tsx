@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTextScale } from '../platform/textScale';
+import type { Tone } from '../theme/tokens';
+import { ListCard } from './Card';
+import { Icon, IconCircle, type IconName } from './Icon';
+import { Column, Inline } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+export function MenuRow({
+  icon,
+  title,
+  subtitle,
+  tone,
+  onPress,
+}: Props): ReactNode {
+  // Large text needs the icon's room.
+  const showsIcon = useTextScale() < 1.5;
+  return (
+    <ListCard onPress={onPress}>
+      <Inline>
+        {showsIcon && <IconCircle name={icon} tone={tone} />}
+        <Column grow gap="none">
+          <Text variant="strong">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" colour="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <Icon name="chevron-right" colour="secondary" />
+      </Inline>
+    </ListCard>
+  );
+}

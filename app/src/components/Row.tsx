@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Colour } from '../theme/tokens';
+import { Column, Divider, Inline } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  colour?: Colour;
+}
+
+/** A grey label and its value. The value drops to its own line when both do not fit. */
+export function Row({
+  label,
+  value,
+  colour,
+  note,
+}: Props & { note?: string }): ReactNode {
+  return (
+    <View accessible>
+      <Inline spread>
+        <Text variant="small" colour="secondary">
+          {label}
+        </Text>
+        <Text variant="label" colour={colour} style={styles.value}>
+          {value}
+        </Text>
+      </Inline>
+      {note ? (
+        <Text variant="caption" colour="secondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Closes a card of rows under a rule. */
+export function TotalRow({ label, value, colour }: Props): ReactNode {
+  return (
+    <Column accessible>
+      <Divider />
+      <Inline spread>
+        <Text variant="strong">{label}</Text>
+        <Text variant="heading" colour={colour} style={styles.value}>
+          {value}
+        </Text>
+      </Inline>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { marginLeft: 'auto', textAlign: 'right' },
+});

@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { confirm } from '../components/overlays';
+import { commonStrings } from '../i18n/common';
+
+/** Asks before going back from a stack screen that holds typed text. */
+export function useDiscardGuard(hasUnsavedText: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsavedText, async ({ data }) => {
+    const { t } = commonStrings;
+    const discard = await confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepEditing'),
+      destructive: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+}

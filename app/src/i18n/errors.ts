@@ -1,0 +1,65 @@
+import { MAX_SERVICES } from '@electricity-bill/domain/services/limits';
+import { failureCode, type FailureCode } from '../api/errors';
+import { defineStrings } from './strings';
+
+const errorStrings = defineStrings<FailureCode>('errors', {
+  es: {
+    NO_REPLY:
+      'No hay conexión con el servidor. Revisa tu señal e inténtalo de nuevo.',
+    INVALID_INPUT:
+      'Hay un dato que no es válido. Revísalo e inténtalo de nuevo.',
+    WRONG_CODE:
+      'El código es incorrecto. Revisa el último correo que te enviamos.',
+    EXPIRED_CODE: 'El código venció. Pide uno nuevo.',
+    UNAUTHORIZED: 'Tu sesión terminó. Ingresa de nuevo.',
+    NOT_FOUND: 'No encontramos lo que buscas.',
+    ALREADY_LINKED: 'Ya agregaste este servicio.',
+    TOO_MANY_SERVICES: `Puedes tener hasta ${MAX_SERVICES} servicios. Quita uno en tu perfil para agregar otro.`,
+    BILL_LOCKED: 'Ya hay un pago en curso para este servicio.',
+    OUTAGE_ALREADY_OPEN:
+      'Ya hay un reporte de corte abierto para este servicio.',
+    EMAIL_TAKEN: 'Ese correo ya pertenece a otra cuenta.',
+    ID_CONFLICT: 'Ese registro ya existe.',
+    TOO_LARGE: 'El archivo es demasiado grande.',
+    ID_MISMATCH: 'El RUT no coincide con el del titular del servicio.',
+    OLDEST_BILL_FIRST: 'Primero debes pagar la boleta más antigua.',
+    NOTICE_TOO_SHORT: 'El aviso no tiene la anticipación necesaria.',
+    RATE_LIMITED:
+      'Demasiados intentos. Espera un rato antes de volver a probar.',
+    INTERNAL: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+    UNAVAILABLE:
+      'El sistema no está disponible por ahora. Inténtalo en unos minutos.',
+  },
+  en: {
+    NO_REPLY: 'We cannot reach the server. Check your signal and try again.',
+    INVALID_INPUT:
+      'Something you entered is not valid. Check it and try again.',
+    WRONG_CODE: 'That code is wrong. Check the latest email we sent you.',
+    EXPIRED_CODE: 'That code has expired. Ask for a new one.',
+    UNAUTHORIZED: 'Your session has ended. Please sign in again.',
+    NOT_FOUND: 'We could not find that.',
+    ALREADY_LINKED: 'This service is already linked.',
+    TOO_MANY_SERVICES: `You can have up to ${MAX_SERVICES} services. Remove one in your profile to add another.`,
+    BILL_LOCKED: 'A payment is already under way for this service.',
+    OUTAGE_ALREADY_OPEN: 'An outage report is already open for this service.',
+    EMAIL_TAKEN: 'That email belongs to another account.',
+    ID_CONFLICT: 'That record already exists.',
+    TOO_LARGE: 'The file is too large.',
+    ID_MISMATCH: 'The ID does not match the service holder’s.',
+    OLDEST_BILL_FIRST: 'The oldest bill must be paid first.',
+    NOTICE_TOO_SHORT: 'The notice is too short.',
+    RATE_LIMITED: 'Too many attempts. Wait a while before trying again.',
+    INTERNAL: 'Something failed on our side. Please try again.',
+    UNAVAILABLE:
+      'The system is unavailable for now. Try again in a few minutes.',
+  },
+});
+
+export function codeMessage(code: FailureCode): string {
+  return errorStrings.t(code);
+}
+
+/** What to tell the customer about anything that was thrown. */
+export function errorMessage(error: unknown): string {
+  return codeMessage(failureCode(error) ?? 'INTERNAL');
+}

@@ -1,0 +1,68 @@
+import { defineStrings } from './strings';
+
+export const moreStrings = defineStrings('more', {
+  es: {
+    Profile: 'Perfil',
+    ProfileHelp: 'Tus datos, avisos y servicios',
+    Notifications: 'Notificaciones',
+    NotificationsHelp: 'Cortes, fallas y boletas',
+    Statement: 'Estado de cuenta',
+    StatementHelp: 'Cargos y últimos pagos',
+    Consumption: 'Consumo',
+    ConsumptionHelp: 'Tu historial en kWh',
+    MyReports: 'Mis reportes',
+    MyReportsHelp: 'Sigue lo que reportaste',
+    Contact: 'Contacto',
+    ContactHelp: 'Llámanos o escríbenos',
+    language: 'Idioma',
+    es: 'Español',
+    en: 'English',
+    theme: 'Tema',
+    system: 'Automático',
+    systemHelp: 'Como tu teléfono',
+    light: 'Claro',
+    dark: 'Oscuro',
+    darkHelp: 'Puede ahorrar batería en un corte',
+    version: 'Versión {{version}}',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutMessage:
+      'Se borrarán de este teléfono tus boletas guardadas y tus recordatorios.',
+    unsent_one:
+      'Tienes 1 reporte o mensaje sin enviar. Si cierras sesión, se perderá.',
+    unsent_other:
+      'Tienes {{count}} reportes o mensajes sin enviar. Si cierras sesión, se perderán.',
+  },
+  en: {
+    Profile: 'Profile',
+    ProfileHelp: 'Your details, notices and services',
+    Notifications: 'Notifications',
+    NotificationsHelp: 'Cuts, faults and bills',
+    Statement: 'Account statement',
+    StatementHelp: 'Charges and recent payments',
+    Consumption: 'Consumption',
+    ConsumptionHelp: 'Your history in kWh',
+    MyReports: 'My reports',
+    MyReportsHelp: 'Follow what you reported',
+    Contact: 'Contact',
+    ContactHelp: 'Call or write to us',
+    language: 'Language',
+    es: 'Español',
+    en: 'English',
+    theme: 'Theme',
+    system: 'System',
+    systemHelp: 'Follows your phone',
+    light: 'Light',
+    dark: 'Dark',
+    darkHelp: 'Can save battery in a blackout',
+    version: 'Version {{version}}',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      'Your saved bills and reminders will be removed from this phone.',
+    unsent_one:
+      'You have 1 unsent report or message. If you sign out, it will be lost.',
+    unsent_other:
+      'You have {{count}} unsent reports or messages. If you sign out, they will be lost.',
+  },
+});

@@ -1,0 +1,135 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationState,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import {
+  useMemo,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSession } from '../api/session';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { commonStrings } from '../i18n/common';
+import { useTheme } from '../theme/theme';
+import { markFirstDraw } from './firstDraw';
+import { linking } from './linking';
+import { dispatchHeld, navigationRef } from './navigate';
+import { SIGN_IN, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { TabBar } from './TabBar';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+interface LayoutProps {
+  route: { key: string; name: string };
+  navigation: { goBack(): void };
+  children: ReactElement;
+}
+
+/** A browser would otherwise let the keyboard walk into the tabs behind the one in front. */
+function TabScene({ route, children }: LayoutProps): ReactNode {
+  const inFront = useNavigationState(
+    state => state.routes[state.index]?.key === route.key,
+  );
+  return (
+    <View style={inFront ? styles.fill : styles.hidden}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
+const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+const tabLayout = (props: LayoutProps): ReactElement => <TabScene {...props} />;
+const stackLayout = ({
+  route,
+  navigation,
+  children,
+}: LayoutProps): ReactElement => (
+  <ErrorBoundary
+    onBack={route.name in STACK_SCREENS ? navigation.goBack : undefined}
+  >
+    {children}
+  </ErrorBoundary>
+);
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={tabLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      {Object.entries(TAB_SCREENS).map(([name, { component }]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const DOCUMENT_TITLE = { formatter: () => commonStrings.t('appName') };
+
+function onReady(): void {
+  markFirstDraw();
+  dispatchHeld();
+}
+
+export function Navigation(): ReactNode {
+  const signedIn = useSession(state => state.session !== undefined);
+  const { dark, colours } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colours.page },
+    }),
+    [dark, colours],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={onReady}
+      onStateChange={dispatchHeld}
+    >
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator
+        screenLayout={stackLayout}
+        screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+      >
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {Object.entries(STACK_SCREENS).map(([name, { component }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+              />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SIGN_IN.component} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Home: undefined;
+  Bills: undefined;
+  Report: { type?: 'outage' | 'incident'; serviceNumber?: string } | undefined;
+  Offices: undefined;
+  More: undefined;
+};
+
+/** Params are strings, since they travel in links. */
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AddService: undefined;
+  BillDetail: { billId: string; serviceNumber: string };
+  BillPdf: { billId: string; serviceNumber: string };
+  SupplyStatus: { serviceNumber: string };
+  Notifications: undefined;
+  Pay: { serviceNumber: string; billId?: string };
+  PayResult: { paymentId: string };
+  Statement: undefined;
+  Consumption: undefined;
+  MyReports: undefined;
+  Contact:
+    | {
+        serviceNumber?: string;
+        category?: 'billing' | 'supply' | 'data' | 'other';
+        body?: string;
+      }
+    | undefined;
+  Profile: undefined;
+};
+
+export type AllParams = StackParams & TabParams;
+
+export interface ScreenProps<Name extends keyof AllParams> {
+  route: { key: string; name: Name; params: AllParams[Name] };
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into its declaration
+    interface RootParamList extends StackParams {}
+  }
+}

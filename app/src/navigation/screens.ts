@@ -1,0 +1,73 @@
+import { createElement, type ComponentType } from 'react';
+import { LoadingState } from '../components/states';
+import { Home } from '../screens/home/Home';
+import { lazyComponent } from './lazyComponent';
+import type { AllParams, ScreenProps, StackParams, TabParams } from './routes';
+
+interface Screen<Props> {
+  /** Its address in links and in the browser. Params follow as a query string. */
+  path: string;
+  component: ComponentType<Props>;
+  preload?(): Promise<void>;
+}
+
+type Screens<Name extends keyof AllParams> = {
+  [Each in Name]?: Screen<ScreenProps<Each>>;
+};
+
+function screen<Props extends object>(
+  path: string,
+  load: () => Promise<{ default: ComponentType<Props> }>,
+): Screen<Props> {
+  const component = lazyComponent(load, createElement(LoadingState));
+  return { path, component, preload: component.preload };
+}
+
+export const SIGN_IN = screen(
+  'sign-in',
+  () => import('../screens/signIn/SignIn'),
+);
+
+export const TAB_SCREENS: Screens<keyof TabParams> = {
+  Home: { path: '', component: Home },
+
+  // Bills
+
+  // Report
+
+  // Offices
+
+  More: screen('more', () => import('../screens/more/More')),
+};
+
+export const STACK_SCREENS: Screens<keyof StackParams> = {
+  // Account
+  AddService: screen(
+    'add-service',
+    () => import('../screens/services/AddService'),
+  ),
+
+  // Bills
+
+  // Statement and consumption
+
+  // Supply
+
+  // Notifications
+
+  // Payments
+
+  // Reports and contact
+};
+
+/** Loads every screen, one at a time, so that a tap never waits for the network. */
+export async function preloadScreens(): Promise<void> {
+  for (const each of [
+    ...Object.values(TAB_SCREENS),
+    ...Object.values(STACK_SCREENS),
+    SIGN_IN,
+  ]) {
+    // A screen that fails here is tried again when it is opened.
+    await each.preload?.().catch(console.warn);
+  }
+}

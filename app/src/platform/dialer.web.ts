@@ -1,0 +1,3 @@
+export async function openDialer(digits: string): Promise<void> {
+  window.open(`tel:${digits}`, '_self');
+}

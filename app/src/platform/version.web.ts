@@ -1,0 +1,3 @@
+export function appVersion(): string {
+  return import.meta.env.APP_VERSION;
+}

@@ -1,0 +1,75 @@
+import { formatDate } from '@electricity-bill/domain/core/dateWords';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import { localDate } from '@electricity-bill/domain/core/time';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import type { ReactNode } from 'react';
+import { SectionCard } from '../../components/Card';
+import { Column, Inline } from '../../components/layout';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { homeStrings } from '../../i18n/home';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { PayButton } from './PayButton';
+
+export function BalanceCard({
+  service,
+}: {
+  service: LinkedService;
+}): ReactNode {
+  const t = useStrings(homeStrings);
+  const language = useLanguage();
+  const { balanceClp, creditClp, dueDate, lastBilledClp, timeZone } = service;
+  const today = localDate(useNow(), timeZone);
+  const overdue = dueDate !== null && dueDate < today;
+  return (
+    <SectionCard testID="balance">
+      <Column gap="none">
+        <Inline spread>
+          <Text variant="small" colour="secondary" level={2}>
+            {t('balance')}
+          </Text>
+          {overdue && (
+            <Pill
+              tone="danger"
+              icon="alert-circle-outline"
+              label={t('overdue')}
+            />
+          )}
+          {dueDate === today && (
+            <Pill tone="warning" icon="clock-outline" label={t('dueToday')} />
+          )}
+          {balanceClp === 0 && (
+            <Pill tone="good" icon="check" label={t('upToDate')} />
+          )}
+        </Inline>
+        <Text variant="figure">{formatPesos(balanceClp)}</Text>
+      </Column>
+      <Column gap="xs">
+        {dueDate && (
+          <Row
+            label={t(overdue ? 'wasDueOn' : 'dueOn')}
+            value={formatDate(dueDate, language)}
+            colour={overdue ? 'danger' : 'text'}
+          />
+        )}
+        {creditClp > 0 && (
+          <Row
+            label={t('credit')}
+            value={formatPesos(creditClp)}
+            colour="good"
+          />
+        )}
+        <Row
+          label={t('lastBilled')}
+          value={
+            lastBilledClp === null ? t('noBills') : formatPesos(lastBilledClp)
+          }
+        />
+      </Column>
+      <PayButton service={service} />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { queryClient } from '../../api/cache';
+import { servicesQuery } from '../../api/services';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Column } from '../../components/layout';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { ServicePicker } from '../../components/ServicePicker';
+import { WithService } from '../../components/WithService';
+import { BalanceCard } from './BalanceCard';
+import { InboxBell } from './InboxBell';
+import { LatestUseCard } from './LatestUseCard';
+import { Shortcuts } from './Shortcuts';
+import { SupplyCard } from './SupplyCard';
+
+export function Home(): ReactNode {
+  const services = useQuery(servicesQuery);
+  return (
+    <Page
+      action={<InboxBell />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <Loaded query={services}>
+        {() => (
+          <WithService>
+            {service => (
+              <>
+                {/* Closer than other sections, so that Pay shows on a small phone without scrolling. */}
+                <Column>
+                  <ServicePicker service={service} variant="title" />
+                  <LastUpdated query={services} />
+                  <SupplyCard service={service} />
+                  <BalanceCard service={service} />
+                </Column>
+                <Shortcuts service={service} />
+                <LatestUseCard service={service} />
+              </>
+            )}
+          </WithService>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { signOut } from '../../api/account';
+import { countUnsent } from '../../api/areas';
+import { currentSession } from '../../api/session';
+import { Button } from '../../components/Button';
+import { confirm, showToast } from '../../components/overlays';
+import { errorMessage } from '../../i18n/errors';
+import { moreStrings } from '../../i18n/more';
+import { useStrings } from '../../i18n/strings';
+
+async function askToSignOut(): Promise<void> {
+  const { t } = moreStrings;
+  const session = currentSession();
+  const count = session ? await countUnsent(session) : 0;
+  const confirmed = await confirm({
+    title: t('signOutTitle'),
+    message: count > 0 ? t('unsent', { count }) : t('signOutMessage'),
+    confirmLabel: t('signOut'),
+    destructive: true,
+  });
+  if (confirmed) await signOut();
+}
+
+export function SignOutButton(): ReactNode {
+  const t = useStrings(moreStrings);
+  return (
+    <Button
+      label={t('signOut')}
+      variant="outlined"
+      tone="danger"
+      icon="logout"
+      onPress={() =>
+        askToSignOut().catch(error => showToast(errorMessage(error), 'danger'))
+      }
+    />
+  );
+}

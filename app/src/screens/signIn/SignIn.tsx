@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSession } from '../../api/session';
+import { call } from '../../components/actions';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Mark } from '../../components/Header';
+import { Column, Inline } from '../../components/layout';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { setPreferences, usePreferences } from '../../config/preferences';
+import { settings } from '../../config/settings';
+import { useOnline } from '../../hooks/useOnline';
+import { accountStrings } from '../../i18n/account';
+import { commonStrings } from '../../i18n/common';
+import { codeMessage } from '../../i18n/errors';
+import { useLanguage } from '../../i18n/language';
+import { moreStrings } from '../../i18n/more';
+import { useStrings } from '../../i18n/strings';
+import { ThemeSheet } from '../more/settingSheets';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+/** What must work before signing in: calling for help, and reading the screen at all. */
+function Extras(): ReactNode {
+  const t = useStrings(moreStrings);
+  const common = useStrings(commonStrings);
+  const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
+  const callCentre =
+    usePreferences(preferences => preferences.callCentre) ??
+    settings.callCentre;
+  const [choosingTheme, setChoosingTheme] = useState(false);
+  return (
+    <Inline wrap style={styles.extras}>
+      {callCentre ? (
+        <Button
+          variant="plain"
+          icon="phone-outline"
+          label={common('callCentre')}
+          onPress={() => call(callCentre)}
+          style={styles.call}
+        />
+      ) : null}
+      <Button
+        variant="plain"
+        icon="translate"
+        label={t(otherLanguage)}
+        onPress={() => setPreferences({ language: otherLanguage })}
+      />
+      <Button
+        variant="plain"
+        icon="theme-light-dark"
+        label={t('theme')}
+        onPress={() => setChoosingTheme(true)}
+      />
+      {choosingTheme && <ThemeSheet onClose={() => setChoosingTheme(false)} />}
+    </Inline>
+  );
+}
+
+export default function SignIn(): ReactNode {
+  const t = useStrings(accountStrings);
+  const common = useStrings(commonStrings);
+  const online = useOnline();
+  const expired = useSession(state => state.expired);
+  const [{ email, codeSent }, setStep] = useState({
+    email: '',
+    codeSent: false,
+  });
+  return (
+    <Page header={false}>
+      <Column gap="xl" style={styles.middle}>
+        <Column gap="xs" style={styles.brand}>
+          <Mark size={56} />
+          <Text variant="title" level={1} centred>
+            {common('appName')}
+          </Text>
+          <Text colour="secondary" centred>
+            {t('tagline')}
+          </Text>
+        </Column>
+        {!online && <Banner tone="warning" message={t('offline')} />}
+        {expired && online && !codeSent && (
+          <Banner message={codeMessage('UNAUTHORIZED')} />
+        )}
+        {codeSent ? (
+          <CodeStep
+            email={email}
+            onChangeEmail={() => setStep({ email, codeSent: false })}
+          />
+        ) : (
+          <EmailStep
+            email={email}
+            onSent={to => setStep({ email: to, codeSent: true })}
+          />
+        )}
+        <Extras />
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { marginVertical: 'auto' },
+  brand: { alignItems: 'center' },
+  extras: { justifyContent: 'center' },
+  call: { width: '100%' },
+});

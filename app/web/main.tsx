@@ -1,0 +1,12 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { afterFirstDraw } from '../src/navigation/firstDraw';
+import { preloadScreens } from '../src/navigation/screens';
+
+createRoot(document.getElementById('root')!).render(<App />);
+
+afterFirstDraw(() => {
+  // Browsers offer service workers only over HTTPS and on localhost.
+  navigator.serviceWorker?.register('/service-worker.js');
+  preloadScreens();
+});

@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import { defineConfig } from 'vite';
+import app from '../package.json' with { type: 'json' };
+import { iconSubset } from './plugins/iconSubset.mts';
+import { offline } from './plugins/offline.mts';
+import { worklets } from './plugins/worklets.mts';
+
+const root = import.meta.dirname;
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+
+export default defineConfig({
+  root,
+  logLevel: 'warn',
+  plugins: [
+    worklets(),
+    iconSubset(join(root, '../src')),
+    offline(join(root, 'serviceWorker.js')),
+  ],
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'import.meta.env.APP_VERSION': JSON.stringify(app.version),
+  },
+  oxc: { jsx: { runtime: 'automatic' } },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [...EXTENSIONS.map(ending => `.web${ending}`), ...EXTENSIONS],
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      // React Native libraries publish JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      output: {
+        // All that the first screen needs comes in one file.
+        codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] },
+      },
+    },
+  },
+});
