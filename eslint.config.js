@@ -28,6 +28,10 @@ export default defineConfig(
     'test-results',
   ]),
   { basePath: 'app', extends: [reactNative] },
+  {
+    files: ['app/**/*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx,mts}'],
@@ -48,7 +52,13 @@ export default defineConfig(
       ],
     },
   },
-  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    files: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
   layer(
     ['domain/src/**'],
     [...workspaces('app', 'server', 'sandbox'), 'node:*'],

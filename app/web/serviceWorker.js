@@ -1,8 +1,9 @@
 /* global BUILD, caches, self */
 // Keeps the whole build, so that the app reopens with no network. The build defines BUILD.
 
-const SERVER_PATHS =
-  /^\/(v1|sandbox|gateway|health|ready|metrics|docs|openapi)\b/;
+/** A screen's address is one word. Longer ones, and these few, are the server's. */
+const SCREEN = /^\/(?!(health|ready|metrics|docs)$)[a-z-]*$/;
+const FILE = /^\/(assets\/|icon\.svg$)/;
 
 self.addEventListener('install', event => {
   self.skipWaiting();
@@ -18,13 +19,14 @@ self.addEventListener('activate', event => {
 self.addEventListener('fetch', event => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  const isApp = origin === self.location.origin && !SERVER_PATHS.test(pathname);
-  if (!isApp || request.method !== 'GET') return;
-  const kept =
-    request.mode === 'navigate'
-      ? caches.match('/', { cacheName: BUILD.id, ignoreVary: true })
-      : caches.match(request, { ignoreVary: true });
-  event.respondWith(kept.then(response => response ?? fetch(request)));
+  if (origin !== self.location.origin || request.method !== 'GET') return;
+  const answer = kept =>
+    event.respondWith(kept.then(response => response ?? fetch(request)));
+  if (request.mode === 'navigate' && SCREEN.test(pathname)) {
+    answer(caches.match('/', { cacheName: BUILD.id, ignoreVary: true }));
+  } else if (FILE.test(pathname)) {
+    answer(caches.match(request, { ignoreVary: true }));
+  }
 });
 
 /** The build before this one stays, since an open page may still ask for its files. */

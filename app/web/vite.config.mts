@@ -32,6 +32,10 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
+      onLog(level, log, report) {
+        // Libraries mark files 'use client' for server rendering, which this build has none of.
+        if (log.code !== 'MODULE_LEVEL_DIRECTIVE') report(level, log);
+      },
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       output: {

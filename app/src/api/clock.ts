@@ -1,8 +1,7 @@
 import { SECOND } from '@electricity-bill/domain/core/time';
 import { setPreferences, usePreferences } from '../config/preferences';
 
-/** Smaller differences are the network's delay, not a wrong clock. */
-const TOLERANCE = 5 * SECOND;
+const TOLERANCE = 2 * SECOND;
 
 /** The time by the server's clock. Use it in place of `Date.now()`. */
 export function now(): number {
@@ -13,8 +12,13 @@ export function toServerTime(phoneTime: number): number {
   return phoneTime + usePreferences.getState().clockOffset;
 }
 
-export function correctClock(serverTime: number): void {
-  if (Math.abs(serverTime - now()) > TOLERANCE) {
-    setPreferences({ clockOffset: serverTime - Date.now() });
-  }
+/** The server read its clock at some moment between `sentAt`, by the phone's clock, and now. */
+export function correctClock(serverTime: number, sentAt: number): void {
+  const agrees =
+    serverTime > toServerTime(sentAt) - TOLERANCE &&
+    serverTime < now() + TOLERANCE;
+  if (!agrees)
+    setPreferences({
+      clockOffset: Math.round(serverTime - (sentAt + Date.now()) / 2),
+    });
 }

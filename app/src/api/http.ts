@@ -16,11 +16,12 @@ function codeOf(status: number, sent: unknown): FailureCode {
 
 /** Gives the reply's body, or throws an ApiError. */
 export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const sentAt = Date.now();
   const { status, headers, data } = await http.request(request).catch(() => {
     throw new ApiError('NO_REPLY');
   });
   const serverTime = Number(headers['x-server-time']);
-  if (serverTime) correctClock(serverTime);
+  if (serverTime) correctClock(serverTime, sentAt);
   if (status >= 300)
     throw new ApiError(codeOf(status, data?.code), { ...data });
   // A Wi-Fi login page answers 200 to anything, and must not replace the cache.

@@ -5,7 +5,7 @@ import { lazyComponent } from './lazyComponent';
 import type { AllParams, ScreenProps, StackParams, TabParams } from './routes';
 
 interface Screen<Props> {
-  /** Its address in links and in the browser. Params follow as a query string. */
+  /** Its address in links and in the browser: lower case and dashes, with no slash. Params follow as a query string. */
   path: string;
   component: ComponentType<Props>;
   preload?(): Promise<void>;

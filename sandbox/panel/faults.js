@@ -1,0 +1,18 @@
+import { call, section, select } from './parts.js';
+
+const MODES = {
+  none: 'Answers normally',
+  delay: 'Answers after 5 seconds',
+  fail: 'Fails (503)',
+  refuse: 'Refuses the session (401)',
+};
+
+export function faultsSection() {
+  const mode = select('Backend', MODES, chosen =>
+    call('PUT', '/sandbox/faults', { mode: chosen, delayMs: 5000 }),
+  );
+  call('GET', '/sandbox/faults').then(faults => {
+    mode.value = faults.mode;
+  });
+  return section('Backend', mode);
+}

@@ -1,0 +1,32 @@
+import { copyButton, demoServices, element, row, section } from './parts.js';
+
+const STORIES = {
+  overdue: 'An overdue bill',
+  partPaid: 'A part-paid bill',
+  subsidised: 'A subsidy',
+  estimated: 'An estimated reading',
+  noReading: 'A month with no reading',
+};
+
+function draw(services) {
+  if (services.length === 0)
+    return [element('p', {}, 'This sandbox started with no demo data.')];
+  return [
+    ...services.map(({ serviceNumber, story, commune }) =>
+      row(
+        copyButton(serviceNumber),
+        `${STORIES[story] ?? story}, in ${commune}`,
+      ),
+    ),
+    row(
+      copyButton(services[0].holderId),
+      element('strong', {}, 'The holder’s RUT, for all of them'),
+    ),
+  ];
+}
+
+export function servicesSection() {
+  const list = element('div');
+  demoServices.then(services => list.append(...draw(services)));
+  return section('Services to add', list);
+}
