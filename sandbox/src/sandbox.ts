@@ -13,6 +13,8 @@ import { addControls, settle } from './controls';
 import { DEMO_SERVICES } from './demo/catalogue';
 import { seedDemo } from './demo/seed';
 import { addFaults } from './faults';
+import { addGateway, GATEWAY_PATH } from './gateway/routes';
+import { GatewayStandIn, SANDBOX_MERCHANT } from './gateway/standIn';
 import { MailBox } from './mailBox';
 import { addWebApp } from './webApp';
 
@@ -39,6 +41,7 @@ export interface Sandbox {
   server: Server;
   clock: MovableClock;
   mailBox: MailBox;
+  gateway: GatewayStandIn;
   close(): Promise<void>;
 }
 
@@ -50,12 +53,16 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   );
   const clock = new MovableClock();
   const mailBox = new MailBox();
+  const gateway = new GatewayStandIn(clock.now);
   const standIns = readSettings({
     PUBLIC_URL: 'http://127.0.0.1',
     SECRET: SANDBOX_SECRET,
     BACKOFFICE_KEY: SANDBOX_SECRET,
     SMTP_URL: await mailBox.open(),
     MAIL_FROM: 'Electricity Bill <avisos@sandbox.invalid>',
+    WEBPAY_MERCHANTS: JSON.stringify({ '*': SANDBOX_MERCHANT }),
+    // A lost reply is given up on soon enough to watch.
+    WEBPAY_TIMEOUT_MS: '3000',
   });
   const settings = { ...standIns, ...chosen, BACKOFFICE_KEY: SANDBOX_KEY };
   const log = createLog(settings.LOG_LEVEL, options.logTo);
@@ -65,6 +72,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     options.extend?.(app);
   });
   addControls(server.app, server.context, clock, mailBox);
+  addGateway(server.app, gateway);
   server.app.get('/sandbox/demo', async () => ({
     items: DEMO_DATA ? DEMO_SERVICES : [],
   }));
@@ -75,11 +83,13 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   }
 
   settings.PUBLIC_URL = await server.listen();
+  settings.WEBPAY_URL = settings.PUBLIC_URL + GATEWAY_PATH;
   return {
     url: settings.PUBLIC_URL,
     server,
     clock,
     mailBox,
+    gateway,
     async close() {
       await server.close();
       await mailBox.close();

@@ -56,6 +56,7 @@ export class World extends Driver {
     this.sandbox.clock.set(Date.now());
     this.sandbox.mailBox.down = false;
     this.sandbox.mailBox.empty();
+    this.sandbox.gateway.reset();
     this.logs.length = 0;
     await this.controls.put('/faults', { mode: 'none' });
   }

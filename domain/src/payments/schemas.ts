@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { date, instant, pesos, recordId } from '../core/fields';
+import { date, instant, pesos, recordId, text } from '../core/fields';
 import { PAYMENT_STATES, REJECTIONS } from './states';
 
 export const MAX_BILLS_PER_PAYMENT = 500;
@@ -51,3 +51,25 @@ export const payables = z.object({
   unfinished: payment.optional().describe('The payment that locks them'),
 });
 export type Payables = z.infer<typeof payables>;
+
+/** What Webpay answers to a commit or a status query, less everything about the card. */
+export const gatewayReport = z.object({
+  status: z.string(),
+  response_code: z.number().nullish(),
+  amount: z.number().nullish(),
+  buy_order: z.string().nullish(),
+  authorization_code: text(0, 20).nullish(),
+});
+export type GatewayReport = z.infer<typeof gatewayReport>;
+
+/** Webpay sends some of the fields that do not apply as empty ones. */
+const returnField = text(0, 100).optional();
+
+/** What the customer's browser brings back from Webpay. */
+export const gatewayReturn = z.object({
+  token_ws: returnField,
+  TBK_TOKEN: returnField,
+  TBK_ORDEN_COMPRA: returnField,
+  TBK_ID_SESION: returnField,
+});
+export type GatewayReturn = z.infer<typeof gatewayReturn>;

@@ -1,5 +1,6 @@
 import { describeIssues } from '@electricity-bill/domain/core/fields';
 import * as z from 'zod';
+import { gatewaySettings } from '../payments/settings';
 
 const secret = z
   .string('is required')
@@ -37,6 +38,7 @@ const serverSettings = commonSettings.extend({
   }),
   MAIL_FROM: z.string('is required'),
   FILES_DIR: z.string().optional(),
+  ...gatewaySettings,
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
   S3_REGION: z.string().default('us-east-1'),
