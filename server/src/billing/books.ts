@@ -1,0 +1,117 @@
+// How a service's books change: lock them, write the facts, and balance them, in one transaction.
+import { deriveBooks } from '@electricity-bill/domain/books/books';
+import type { PaymentFact } from '@electricity-bill/domain/books/facts';
+import { isOverdue } from '@electricity-bill/domain/books/status';
+import { localDate, type TimeZone } from '@electricity-bill/domain/core/time';
+import type { Payable } from '@electricity-bill/domain/payments/schemas';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { array, type Db, rows } from '../infra/database/sql';
+import { readFacts } from './facts';
+import { receipts } from './tables';
+
+/**
+ * Makes other writers to these services' books wait until `tx` ends. Take all at once and
+ * before any other lock: their fixed order prevents deadlocks. Gives each known service's zone.
+ */
+export async function lockBooks(
+  tx: Db,
+  serviceNumbers: string[],
+): Promise<Map<string, TimeZone>> {
+  // An upsert locks the rows that it meets even when it updates none.
+  const known = await rows<{ serviceNumber: string; timeZone: TimeZone }>(
+    tx,
+    sql`
+      with known as (
+        select service_number, time_zone from services
+        where service_number = any(${array([...new Set(serviceNumbers)], 'text')})
+      ), locked as (
+        insert into balances (service_number, balance_clp, credit_clp)
+        select service_number, 0, 0 from known order by service_number
+        on conflict (service_number) do update set balance_clp = 0 where false
+      )
+      select service_number as "serviceNumber", time_zone as "timeZone" from known`,
+  );
+  return new Map(known.map(row => [row.serviceNumber, row.timeZone]));
+}
+
+/** Rewrites what Home shows of these services, whose books must be locked. */
+export async function balanceBooks(
+  tx: Db,
+  serviceNumbers: string[],
+): Promise<void> {
+  if (serviceNumbers.length === 0) return;
+  const facts = await readFacts(tx, [...new Set(serviceNumbers)]);
+  const balanced = facts.map(ofService => {
+    const { balanceClp, creditClp, dueDate, lastBilledClp } =
+      deriveBooks(ofService);
+    const { serviceNumber } = ofService;
+    return { serviceNumber, balanceClp, creditClp, dueDate, lastBilledClp };
+  });
+  await tx.execute(sql`
+    insert into balances (service_number, balance_clp, credit_clp, due_date, last_billed_clp)
+    select * from json_to_recordset(${JSON.stringify(balanced)}::text::json) as given (
+      "serviceNumber" text, "balanceClp" bigint, "creditClp" bigint, "dueDate" date, "lastBilledClp" bigint)
+    on conflict (service_number) do update set
+      balance_clp = excluded.balance_clp, credit_clp = excluded.credit_clp,
+      due_date = excluded.due_date, last_billed_clp = excluded.last_billed_clp`);
+}
+
+/** The earlier debt and the bills with something left to pay, oldest first. */
+export async function listPayables(
+  db: Db,
+  serviceNumber: string,
+  now: number,
+): Promise<Payable[]> {
+  const [facts] = await readFacts(db, [serviceNumber]);
+  if (!facts) return [];
+  const today = localDate(now, facts.timeZone);
+  return deriveBooks(facts)
+    .standings.filter(({ remainingClp }) => remainingClp > 0)
+    .map(({ id, bill, remainingClp, dueDate }) => ({
+      id,
+      period: bill?.period ?? null,
+      amountClp: remainingClp,
+      dueDate,
+      overdue: isOverdue(dueDate, today),
+    }));
+}
+
+export type CardReceipt = Pick<
+  typeof receipts.$inferInsert,
+  'id' | 'serviceNumber' | 'amountClp' | 'method' | 'paidAt' | 'billIds'
+>;
+
+/** Credits a paid card payment, once however often it is called. Lock the books first. */
+export async function recordCardPayment(
+  tx: Db,
+  receipt: CardReceipt,
+): Promise<void> {
+  await tx
+    .insert(receipts)
+    .values({ ...receipt, source: 'card' })
+    .onConflictDoNothing();
+  await balanceBooks(tx, [receipt.serviceNumber]);
+}
+
+/** Reopens what a payment had settled, once. Lock the books first. */
+export async function recordReversal(
+  tx: Db,
+  { id, source }: Pick<PaymentFact, 'id' | 'source'>,
+  now: number,
+): Promise<void> {
+  const reversed = await tx
+    .update(receipts)
+    .set({ reversedAt: now })
+    .where(
+      and(
+        eq(receipts.id, id),
+        eq(receipts.source, source),
+        isNull(receipts.reversedAt),
+      ),
+    )
+    .returning({ serviceNumber: receipts.serviceNumber });
+  await balanceBooks(
+    tx,
+    reversed.map(receipt => receipt.serviceNumber),
+  );
+}

@@ -1,0 +1,130 @@
+import { hash } from 'node:crypto';
+import {
+  analyseBill,
+  EARLIER_BILLS_READ,
+} from '@electricity-bill/domain/billing/analysis';
+import type { BillRecord } from '@electricity-bill/domain/billing/records';
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import {
+  deriveBooks,
+  type Standing,
+} from '@electricity-bill/domain/books/books';
+import {
+  type BillFact,
+  type Facts,
+  originalAmount,
+} from '@electricity-bill/domain/books/facts';
+import { billKey, compareKeys } from '@electricity-bill/domain/books/order';
+import { billStatus } from '@electricity-bill/domain/books/status';
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import type { Page, PageQuery } from '@electricity-bill/domain/core/lists';
+import { localDate } from '@electricity-bill/domain/core/time';
+import * as z from 'zod';
+import type { Context } from '../infra/context';
+import { readCursor, toPage } from '../infra/pages';
+import { notLinked } from '../services/access';
+import { factColumns } from './facts';
+
+interface StoredBill extends BillFact {
+  record: BillRecord;
+  pdfVersion: string | null;
+}
+
+interface Account extends Facts {
+  /** What a PDF shows of the service, and who holds it. */
+  letterhead: string;
+}
+
+type BillStanding = Standing & { bill: StoredBill };
+
+const ACCOUNT = `
+  select ${factColumns(', record, pdf_version as "pdfVersion"')},
+    concat_ws('|', s.holder_id_hash, s.holder_changed_at, s.address, s.commune, s.tariff, c) as letterhead
+  from links l join services s using (service_number) join companies c on c.id = s.company
+  where l.user_id = $1`;
+const BY_SERVICE = `${ACCOUNT} and l.service_number = $2`;
+const BY_BILL = `${ACCOUNT} and l.service_number = (select service_number from bills where id = $2)`;
+
+const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
+
+function newestFirst(account: Account): BillStanding[] {
+  return deriveBooks(account)
+    .standings.filter((standing): standing is BillStanding => !!standing.bill)
+    .reverse();
+}
+
+function pdfUrl({ letterhead }: Account, bill: StoredBill): string {
+  const { id, record, corrections, pdfVersion } = bill;
+  const shown = JSON.stringify([letterhead, record, corrections, pdfVersion]);
+  const version = hash('sha256', shown, 'base64url').slice(0, 12);
+  return `/v1/bills/${encodeURIComponent(id)}/pdf?v=${version}`;
+}
+
+function present(
+  account: Account,
+  standings: BillStanding[],
+  index: number,
+  now: number,
+): Bill {
+  const { bill, remainingClp, settlements } = standings[index]!;
+  const { timeZone } = account;
+  const earlier = standings
+    .slice(index + 1, index + 1 + EARLIER_BILLS_READ)
+    .map(standing => standing.bill.record);
+  const corrected = bill.corrections.at(-1);
+  return {
+    ...bill.record,
+    status: billStatus({ ...bill, remainingClp }, localDate(now, timeZone)),
+    remainingClp,
+    settlements,
+    correction: corrected && {
+      date: localDate(corrected.at, timeZone),
+      originalClp: originalAmount(bill),
+    },
+    carriesOpeningBalance:
+      (earlier.length === 0 && bill.previousBalanceClp !== 0) || undefined,
+    ...analyseBill(bill.record, earlier),
+    pdfUrl: pdfUrl(account, bill),
+  };
+}
+
+export async function listBills(
+  context: Context,
+  userId: number,
+  serviceNumber: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Bill>> {
+  const [account] = await context.prepared<Account>(
+    'bills-by-service',
+    BY_SERVICE,
+    [userId, serviceNumber],
+  );
+  if (!account) throw notLinked();
+  const after = readCursor(cursor, cursorKey);
+  const standings = newestFirst(account);
+  const rest = [...standings.entries()].filter(
+    ([, { bill }]) => !after || compareKeys(billKey(bill), after) < 0,
+  );
+  return toPage(
+    rest,
+    limit,
+    ([, { bill }]) => billKey(bill),
+    ([index]) => present(account, standings, index, context.now()),
+  );
+}
+
+/** One of a user's bills, whole. Another user's answers like one that does not exist. */
+export async function getBill(
+  context: Context,
+  userId: number,
+  id: string,
+): Promise<Bill> {
+  const [account] = await context.prepared<Account>('bills-by-id', BY_BILL, [
+    userId,
+    id,
+  ]);
+  if (!account) throw new Refusal('NOT_FOUND', 'You have no such bill.');
+  const standings = newestFirst(account);
+  const index = standings.findIndex(standing => standing.id === id);
+  return present(account, standings, index, context.now());
+}

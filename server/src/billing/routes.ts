@@ -1,0 +1,70 @@
+import {
+  billRecord,
+  paymentRecord,
+} from '@electricity-bill/domain/billing/records';
+import { bill } from '@electricity-bill/domain/billing/schemas';
+import { ledgerEntry } from '@electricity-bill/domain/books/schemas';
+import { recordId, serviceParams } from '@electricity-bill/domain/core/fields';
+import { pageOf, pageQuery } from '@electricity-bill/domain/core/lists';
+import * as z from 'zod';
+import type { Routes } from '../infra/area';
+import { importRoute } from '../infra/imports';
+import { importBills } from './importBills';
+import { importPayments } from './importPayments';
+import { getBill, listBills } from './readBills';
+import { readStatement } from './readStatement';
+
+export const customerRoutes: Routes = (api, context) => {
+  api.get(
+    '/services/:n/bills',
+    {
+      schema: {
+        summary: "List a service's bills, whole",
+        params: serviceParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(bill) },
+      },
+    },
+    ({ session, params, query }) =>
+      listBills(context, session.userId, params.n, query),
+  );
+
+  api.get(
+    '/bills/:id',
+    {
+      schema: {
+        summary: 'Read a bill',
+        params: z.object({ id: recordId }),
+        response: { 200: bill },
+      },
+    },
+    ({ session, params }) => getBill(context, session.userId, params.id),
+  );
+
+  api.get(
+    '/services/:n/statement',
+    {
+      schema: {
+        summary: "List a service's ledger, with its running balance",
+        params: serviceParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(ledgerEntry) },
+      },
+    },
+    ({ session, params, query }) =>
+      readStatement(context, session.userId, params.n, query),
+  );
+};
+
+export const backofficeRoutes: Routes = (api, context) => {
+  importRoute(api, '/bills', 'Import bills', billRecord, (records, reject) =>
+    importBills(context, records, reject),
+  );
+  importRoute(
+    api,
+    '/payments',
+    'Import payments made outside the app',
+    paymentRecord,
+    (records, reject) => importPayments(context, records, reject),
+  );
+};
