@@ -42,6 +42,33 @@ CREATE TABLE "balances" (
 	"last_billed_clp" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "bills" (
+	"id" text PRIMARY KEY NOT NULL,
+	"service_number" text NOT NULL,
+	"period" text NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"amount_clp" bigint NOT NULL,
+	"previous_balance_clp" bigint NOT NULL,
+	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"pdf_version" text,
+	"record" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" text NOT NULL,
+	"source" text NOT NULL,
+	"service_number" text NOT NULL,
+	"amount_clp" bigint NOT NULL,
+	"method" text NOT NULL,
+	"paid_at" timestamp with time zone NOT NULL,
+	"bill_ids" text[] NOT NULL,
+	"buy_order" text,
+	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reversed_at" timestamp with time zone,
+	CONSTRAINT "receipts_id_source_pk" PRIMARY KEY("id","source")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" integer,
@@ -199,6 +226,8 @@ ALTER TABLE "links" ADD CONSTRAINT "links_service_number_services_service_number
 ALTER TABLE "services" ADD CONSTRAINT "services_company_companies_id_fk" FOREIGN KEY ("company") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE position is not null;--> statement-breakpoint
+CREATE INDEX "bills_service_number_index" ON "bills" USING btree ("service_number");--> statement-breakpoint
+CREATE INDEX "receipts_service_number_paid_at_index" ON "receipts" USING btree ("service_number","paid_at");--> statement-breakpoint
 CREATE INDEX "messages_user_id_index" ON "messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_position_index" ON "messages" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
