@@ -1,6 +1,7 @@
 import { accounts } from './accounts/area';
+import { billing } from './billing/area';
 import type { Area } from './infra/area';
 import { operations } from './operations/area';
 import { services } from './services/area';
 
-export const AREAS: Area[] = [accounts, services, operations];
+export const AREAS: Area[] = [accounts, services, billing, operations];

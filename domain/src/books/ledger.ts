@@ -29,7 +29,11 @@ export function ledgerOf(
   let balanceClp = 0;
 
   function add(
-    { cause, date, amountClp }: Pick<LedgerEntry, 'cause' | 'date' | 'amountClp'>,
+    {
+      cause,
+      date,
+      amountClp,
+    }: Pick<LedgerEntry, 'cause' | 'date' | 'amountClp'>,
     subject: Subject = {},
   ): void {
     const name = `${cause}:${subject.billId ?? subject.paymentId ?? ''}`;

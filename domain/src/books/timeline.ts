@@ -1,5 +1,10 @@
 import { localDate } from '../core/time';
-import { type BillFact, type Facts, originalAmount, type PaymentFact } from './facts';
+import {
+  type BillFact,
+  type Facts,
+  originalAmount,
+  type PaymentFact,
+} from './facts';
 
 /** One thing that moved the balance. Issuing a bill has a date and no time. */
 export type Movement = { date: string; at: number; amountClp: number } & (
