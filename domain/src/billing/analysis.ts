@@ -1,32 +1,13 @@
-import { addMonths } from '../core/time';
 import { checkBill } from './checks';
 import { compareBills } from './comparison';
+import { monthsOfUse, yearBefore } from './history';
 import { groupTotals } from './lines';
-import { catchUpOf, tidy } from './readings';
+import { catchUpOf } from './readings';
 import type { BillRecord } from './records';
-import type { BillAnalysis, Comparison, MonthOfUse } from './schemas';
+import type { BillAnalysis, Comparison } from './schemas';
 
 /** How many earlier bills an analysis reads: a year of them, even at two a month. */
 export const EARLIER_BILLS_READ = 24;
-
-export const HISTORY_MONTHS = 13;
-
-/** The kWh billed in each month from `firstPeriod` on, oldest first. */
-function monthsOfUse(
-  bills: readonly BillRecord[],
-  firstPeriod: string,
-): MonthOfUse[] {
-  const months = new Map<string, MonthOfUse>();
-  for (const { period, kwh, readingKind } of bills) {
-    if (period < firstPeriod) continue;
-    const month = months.get(period);
-    if (month) month.kwh = tidy(month.kwh + kwh);
-    else if (readingKind === 'estimated')
-      months.set(period, { period, kwh, estimated: true });
-    else months.set(period, { period, kwh });
-  }
-  return [...months.values()].reverse();
-}
 
 /** All that Bill Detail and the PDF say beyond the record. `earlierBills` is newest first. */
 export function analyseBill(
@@ -34,7 +15,7 @@ export function analyseBill(
   earlierBills: readonly BillRecord[],
 ): BillAnalysis {
   const earlier = earlierBills.slice(0, EARLIER_BILLS_READ);
-  const yearAgo = addMonths(bill.period, 1 - HISTORY_MONTHS);
+  const yearAgo = yearBefore(bill.period);
   const catchUp = catchUpOf(bill, earlier);
 
   const compareWith = (index: number): Comparison | undefined => {

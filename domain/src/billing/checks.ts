@@ -2,7 +2,7 @@
 // be sure says nothing: it neither passes nor finds.
 import { decimalsOf } from './lines';
 import {
-  closingReading,
+  alreadyBilledKwh, closingReading,
   follows,
   kwhAgree,
   meteringOf,
@@ -20,10 +20,7 @@ interface Outcome extends Finding {
 function checkReadings(bill: BillRecord, catchUp?: CatchUp): Outcome[] {
   const metering = meteringOf(bill);
   if (!metering || bill.readingKind === 'estimated') return [];
-  const holds =
-    kwhAgree(bill, metering.kwh) ||
-    (catchUp !== undefined &&
-      kwhAgree(bill, metering.kwh - catchUp.estimatedKwh));
+  const holds = kwhAgree(bill, metering.kwh) || alreadyBilledKwh(bill, metering, catchUp) !== undefined;
   // Companies settle estimates in several ways, not all of which show in the readings.
   if (!holds && catchUp) return [];
   return [

@@ -1,4 +1,4 @@
-import { sum } from '../core/numbers';
+import { formatNumber, sum } from '../core/numbers';
 import { addMonths, daysBetween } from '../core/time';
 import type { BillRecord } from './records';
 import type { CatchUp } from './schemas';
@@ -117,4 +117,36 @@ export function catchUpOf(
     periods: [...new Set(estimates.map(estimate => estimate.period))],
     estimatedKwh: tidy(sum(estimates.map(estimate => estimate.kwh))),
   };
+}
+
+/** Nothing for a period with no reading, or with no dates. */
+export function kwhPerDay(kwh: number, days: number | undefined): number | undefined {
+  return kwh > 0 && days ? kwh / days : undefined;
+}
+
+/** From this many days on, a bill is said to cover more than one month. */
+const LONG_PERIOD_DAYS = 50;
+
+export function monthsCovered(days: number): number {
+  return days < LONG_PERIOD_DAYS ? 1 : Math.round(days / 30.4);
+}
+
+/** The kWh taken off a catch-up whose readings span the estimates, which billed them already. */
+export function alreadyBilledKwh(
+  bill: BillRecord,
+  metering: Metering,
+  catchUp: CatchUp | undefined,
+): number | undefined {
+  return catchUp &&
+    !kwhAgree(bill, metering.kwh) &&
+    kwhAgree(bill, metering.kwh - catchUp.estimatedKwh)
+    ? catchUp.estimatedKwh
+    : undefined;
+}
+
+/** `51.051 − 50.546`, or `100.000 − 99.900 + 105` across a rollover. */
+export function formatSubtraction({ from, to, rolledOverAt }: MeterRun): string {
+  return rolledOverAt === undefined
+    ? `${formatNumber(to)} − ${formatNumber(from)}`
+    : `${formatNumber(rolledOverAt)} − ${formatNumber(from)} + ${formatNumber(to)}`;
 }

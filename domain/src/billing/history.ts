@@ -1,0 +1,40 @@
+import { addMonths } from '../core/time';
+import { tidy } from './readings';
+import type { BillRecord } from './records';
+import type { MonthOfUse } from './schemas';
+
+const HISTORY_MONTHS = 13;
+
+export function yearBefore(period: string): string {
+  return addMonths(period, 1 - HISTORY_MONTHS);
+}
+
+/** The kWh billed in each month from `firstPeriod` on. Takes bills newest first, and gives the oldest month first. */
+export function monthsOfUse(bills: readonly BillRecord[], firstPeriod: string): MonthOfUse[] {
+  const months = new Map<string, MonthOfUse>();
+  for (const { period, kwh, readingKind } of bills) {
+    if (period < firstPeriod) continue;
+    const month = months.get(period);
+    if (month) month.kwh = tidy(month.kwh + kwh);
+    else if (readingKind === 'estimated') months.set(period, { period, kwh, estimated: true });
+    else months.set(period, { period, kwh });
+  }
+  return [...months.values()].reverse();
+}
+
+export interface StripMonth extends Partial<MonthOfUse> {
+  period: string;
+  /** The bar's height, where the tallest is 1. */
+  share: number;
+}
+
+/** All 13 months that end with `period`. One with no bill has no kWh. */
+export function historyStrip(period: string, history: readonly MonthOfUse[]): StripMonth[] {
+  const highest = Math.max(1, ...history.map(month => month.kwh));
+  const first = yearBefore(period);
+  return Array.from({ length: HISTORY_MONTHS }, (_, index) => {
+    const slot = addMonths(first, index);
+    const month = history.find(billed => billed.period === slot);
+    return { period: slot, ...month, share: (month?.kwh ?? 0) / highest };
+  });
+}
