@@ -18,6 +18,7 @@ export interface Area {
 
 const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./accountArea'),
+  () => import('./billsArea'),
 ];
 
 export function loadAreas(): Promise<Area[]> {

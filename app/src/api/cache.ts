@@ -68,9 +68,11 @@ export function closeCache(): void {
   queryClient.clear();
 }
 
+export const AHEAD_STALE_TIME = 15 * MINUTE;
+
 /** For fetching ahead: asks the server only if the copy is old or was invalidated. */
 export function fetchIfOld<Data, Key extends QueryKey>(
   query: FetchQueryOptions<Data, Error, Data, Key>,
 ): Promise<Data> {
-  return queryClient.fetchQuery({ ...query, staleTime: 15 * MINUTE });
+  return queryClient.fetchQuery({ ...query, staleTime: AHEAD_STALE_TIME });
 }

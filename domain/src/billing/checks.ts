@@ -2,7 +2,8 @@
 // be sure says nothing: it neither passes nor finds.
 import { decimalsOf } from './lines';
 import {
-  alreadyBilledKwh, closingReading,
+  alreadyBilledKwh,
+  closingReading,
   follows,
   kwhAgree,
   meteringOf,
@@ -20,7 +21,9 @@ interface Outcome extends Finding {
 function checkReadings(bill: BillRecord, catchUp?: CatchUp): Outcome[] {
   const metering = meteringOf(bill);
   if (!metering || bill.readingKind === 'estimated') return [];
-  const holds = kwhAgree(bill, metering.kwh) || alreadyBilledKwh(bill, metering, catchUp) !== undefined;
+  const holds =
+    kwhAgree(bill, metering.kwh) ||
+    alreadyBilledKwh(bill, metering, catchUp) !== undefined;
   // Companies settle estimates in several ways, not all of which show in the readings.
   if (!holds && catchUp) return [];
   return [

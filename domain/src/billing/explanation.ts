@@ -27,7 +27,10 @@ export interface Explanation {
 
 type AnalysedBill = BillRecord & BillAnalysis;
 
-function readingCause(bill: AnalysedBill, { earlier }: Comparison): ReadingCause | undefined {
+function readingCause(
+  bill: AnalysedBill,
+  { earlier }: Comparison,
+): ReadingCause | undefined {
   if (bill.catchUp) return 'catchUp';
   if (bill.kwh === 0) return 'noReading';
   if (bill.readingKind === 'estimated') return 'estimate';
@@ -37,11 +40,15 @@ function readingCause(bill: AnalysedBill, { earlier }: Comparison): ReadingCause
   return undefined;
 }
 
-export function explainChange(bill: AnalysedBill, comparison: Comparison): Explanation {
+export function explainChange(
+  bill: AnalysedBill,
+  comparison: Comparison,
+): Explanation {
   const { differenceClp, otherCharges } = comparison;
   const parts = comparison.parts
     .flatMap(({ cause, amountClp }): ChangePart[] => {
-      if (cause === 'use') return [{ cause: readingCause(bill, comparison) ?? cause, amountClp }];
+      if (cause === 'use')
+        return [{ cause: readingCause(bill, comparison) ?? cause, amountClp }];
       if (cause !== 'other') return [{ cause, amountClp }];
       const namedClp = sum(otherCharges.map(charge => charge.amountClp));
       return [

@@ -10,13 +10,17 @@ export function yearBefore(period: string): string {
 }
 
 /** The kWh billed in each month from `firstPeriod` on. Takes bills newest first, and gives the oldest month first. */
-export function monthsOfUse(bills: readonly BillRecord[], firstPeriod: string): MonthOfUse[] {
+export function monthsOfUse(
+  bills: readonly BillRecord[],
+  firstPeriod: string,
+): MonthOfUse[] {
   const months = new Map<string, MonthOfUse>();
   for (const { period, kwh, readingKind } of bills) {
     if (period < firstPeriod) continue;
     const month = months.get(period);
     if (month) month.kwh = tidy(month.kwh + kwh);
-    else if (readingKind === 'estimated') months.set(period, { period, kwh, estimated: true });
+    else if (readingKind === 'estimated')
+      months.set(period, { period, kwh, estimated: true });
     else months.set(period, { period, kwh });
   }
   return [...months.values()].reverse();
@@ -29,7 +33,10 @@ export interface StripMonth extends Partial<MonthOfUse> {
 }
 
 /** All 13 months that end with `period`. One with no bill has no kWh. */
-export function historyStrip(period: string, history: readonly MonthOfUse[]): StripMonth[] {
+export function historyStrip(
+  period: string,
+  history: readonly MonthOfUse[],
+): StripMonth[] {
   const highest = Math.max(1, ...history.map(month => month.kwh));
   const first = yearBefore(period);
   return Array.from({ length: HISTORY_MONTHS }, (_, index) => {

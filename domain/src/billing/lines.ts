@@ -46,7 +46,8 @@ export function formatLineRate(line: BillLine): string | undefined {
   const { quantity, unitPriceClp } = line;
   if (quantity === undefined) return undefined;
   const count = formatNumber(quantity, MAX_SHOWN_DECIMALS);
-  const measured = readLabel(line.label).kind === 'energy' ? `${count} kWh` : count;
+  const measured =
+    readLabel(line.label).kind === 'energy' ? `${count} kWh` : count;
   if (unitPriceClp === undefined) return measured;
   return `${measured} × ${formatPesos(unitPriceClp, MAX_SHOWN_DECIMALS)}`;
 }

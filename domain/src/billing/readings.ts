@@ -120,7 +120,10 @@ export function catchUpOf(
 }
 
 /** Nothing for a period with no reading, or with no dates. */
-export function kwhPerDay(kwh: number, days: number | undefined): number | undefined {
+export function kwhPerDay(
+  kwh: number,
+  days: number | undefined,
+): number | undefined {
   return kwh > 0 && days ? kwh / days : undefined;
 }
 
@@ -145,7 +148,11 @@ export function alreadyBilledKwh(
 }
 
 /** `51.051 − 50.546`, or `100.000 − 99.900 + 105` across a rollover. */
-export function formatSubtraction({ from, to, rolledOverAt }: MeterRun): string {
+export function formatSubtraction({
+  from,
+  to,
+  rolledOverAt,
+}: MeterRun): string {
   return rolledOverAt === undefined
     ? `${formatNumber(to)} − ${formatNumber(from)}`
     : `${formatNumber(rolledOverAt)} − ${formatNumber(from)} + ${formatNumber(to)}`;
