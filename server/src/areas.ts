@@ -1,7 +1,8 @@
 import { accounts } from './accounts/area';
 import { billing } from './billing/area';
 import type { Area } from './infra/area';
+import { offices } from './offices/area';
 import { operations } from './operations/area';
 import { services } from './services/area';
 
-export const AREAS: Area[] = [accounts, services, billing, operations];
+export const AREAS: Area[] = [accounts, services, billing, offices, operations];

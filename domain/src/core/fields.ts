@@ -46,6 +46,12 @@ export const rut = typed(
 );
 export const phone = typed(parsePhone, 'must be +56 and 9 digits');
 
+/** A company's number, kept as written: 600, 800 and short numbers take no +56. */
+export const dialable = text(3, 30).regex(
+  /^[+*(]*\d[\d ()-]*$/,
+  'must be a phone number, like 600 000 0000',
+);
+
 export const email = z
   .string()
   .trim()

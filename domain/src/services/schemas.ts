@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   date,
+  dialable,
   instant,
   pesos,
   recordId,
@@ -15,10 +16,7 @@ import { MAX_ALIAS_LENGTH } from './limits';
 export const companyRecord = z.object({
   id: recordId,
   name: text(1, 100),
-  callCentre: text(3, 30).regex(
-    /^[+*(]*\d[\d ()-]*$/,
-    'must be a phone number, like 600 000 0000',
-  ),
+  callCentre: dialable,
   colour: z
     .string()
     .trim()

@@ -2,6 +2,7 @@ import type { ImportReply } from '@electricity-bill/domain/core/lists';
 import type { Server } from '@electricity-bill/server/server';
 import { companies } from '@electricity-bill/server/services/tables';
 import { DEMO_COMPANIES, DEMO_SERVICES } from './catalogue';
+import { DEMO_OFFICES } from './offices';
 
 /** Loads the demo data through the back office's own routes, unless the sandbox has data. */
 export async function seedDemo({ app, context }: Server): Promise<void> {
@@ -20,5 +21,6 @@ export async function seedDemo({ app, context }: Server): Promise<void> {
   }
 
   await load('companies', DEMO_COMPANIES);
+  await load('offices', DEMO_OFFICES);
   await load('services', DEMO_SERVICES);
 }

@@ -1,0 +1,42 @@
+import { pageOf, pageQuery } from '@electricity-bill/domain/core/lists';
+import {
+  officeParams,
+  officeRecord,
+} from '@electricity-bill/domain/offices/schemas';
+import type { Routes } from '../infra/area';
+import { importRoute } from '../infra/imports';
+import { importOffices, listOffices, removeOffice } from './directory';
+
+export const customerRoutes: Routes = (api, context) => {
+  api.get(
+    '/offices',
+    {
+      schema: {
+        summary: 'List the customer service offices',
+        querystring: pageQuery,
+        response: { 200: pageOf(officeRecord) },
+      },
+    },
+    ({ query }) => listOffices(context, query),
+  );
+};
+
+export const backofficeRoutes: Routes = (api, context) => {
+  importRoute(api, '/offices', 'Import offices', officeRecord, records =>
+    importOffices(context, records),
+  );
+
+  api.delete(
+    '/offices/:id',
+    {
+      schema: {
+        summary: 'Remove an office that has closed',
+        params: officeParams,
+      },
+    },
+    async ({ params }, reply) => {
+      await removeOffice(context, params.id);
+      return reply.code(204).send();
+    },
+  );
+};
