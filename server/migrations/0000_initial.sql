@@ -134,6 +134,16 @@ CREATE TABLE "notification_preferences" (
 	"email" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"hours" text NOT NULL,
+	"phone" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"secret_check" text NOT NULL
