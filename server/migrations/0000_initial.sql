@@ -42,6 +42,14 @@ CREATE TABLE "balances" (
 	"last_billed_clp" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "bill_notices" (
+	"bill_id" text NOT NULL,
+	"day" smallint NOT NULL,
+	"service_number" text NOT NULL,
+	"due_at" timestamp with time zone,
+	CONSTRAINT "bill_notices_bill_id_day_pk" PRIMARY KEY("bill_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "bills" (
 	"id" text PRIMARY KEY NOT NULL,
 	"service_number" text NOT NULL,
@@ -236,6 +244,7 @@ ALTER TABLE "links" ADD CONSTRAINT "links_service_number_services_service_number
 ALTER TABLE "services" ADD CONSTRAINT "services_company_companies_id_fk" FOREIGN KEY ("company") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_position_index" ON "users" USING btree ("position") WHERE position is not null;--> statement-breakpoint
+CREATE INDEX "bill_notices_due_at_index" ON "bill_notices" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "bills_service_number_index" ON "bills" USING btree ("service_number");--> statement-breakpoint
 CREATE INDEX "receipts_service_number_paid_at_index" ON "receipts" USING btree ("service_number","paid_at");--> statement-breakpoint
 CREATE INDEX "messages_user_id_index" ON "messages" USING btree ("user_id");--> statement-breakpoint

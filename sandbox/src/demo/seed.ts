@@ -1,6 +1,7 @@
 import type { ImportReply } from '@electricity-bill/domain/core/lists';
 import type { Server } from '@electricity-bill/server/server';
 import { companies } from '@electricity-bill/server/services/tables';
+import { demoBooks } from './bills';
 import { DEMO_COMPANIES, DEMO_SERVICES } from './catalogue';
 import { DEMO_OFFICES } from './offices';
 
@@ -23,4 +24,13 @@ export async function seedDemo({ app, context }: Server): Promise<void> {
   await load('companies', DEMO_COMPANIES);
   await load('offices', DEMO_OFFICES);
   await load('services', DEMO_SERVICES);
+  const books = DEMO_SERVICES.map(service => demoBooks(service, context.now()));
+  await load(
+    'bills',
+    books.flatMap(({ bills }) => bills),
+  );
+  await load(
+    'payments',
+    books.flatMap(({ payments }) => payments),
+  );
 }

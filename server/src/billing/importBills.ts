@@ -12,6 +12,8 @@ import {
   untilIdsHold,
   withCorrection,
 } from './owners';
+import { scheduleNotices } from './scheduleNotices';
+import { sendBillNotices } from './sendNotices';
 
 type Written = Pick<BillRecord, 'id' | 'serviceNumber'>;
 type Stored = Pick<BillRecord, 'id' | 'serviceNumber' | 'dueDate'>;
@@ -63,6 +65,7 @@ async function storeBills(
   const admitted = admit(records, zones, stored, reject);
   const written = await upsertBills(tx, admitted, now);
   requireWritten(admitted, stored, byId(written));
+  await scheduleNotices(tx, admitted, stored, zones, now);
   await balanceBooks(
     tx,
     written.map(bill => bill.serviceNumber),
@@ -85,4 +88,5 @@ export async function importBills(
       storeBills(tx, allowed, rejectLater, context.now()),
     ),
   );
+  context.worker.wake(sendBillNotices);
 }

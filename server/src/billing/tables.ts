@@ -3,12 +3,15 @@ import type {
   Correction,
   PaymentFact,
 } from '@electricity-bill/domain/books/facts';
+import type { NoticeDay } from '@electricity-bill/domain/books/notices';
+import { sql } from 'drizzle-orm';
 import {
   date,
   index,
   jsonb,
   pgTable,
   primaryKey,
+  smallint,
   text,
 } from 'drizzle-orm/pg-core';
 import { instant, pesos } from '../infra/database/columns';
@@ -63,5 +66,23 @@ export const receipts = pgTable(
   table => [
     primaryKey({ columns: [table.id, table.source] }),
     index().on(table.serviceNumber, table.paidAt),
+  ],
+);
+
+/** The notices that recent bills may still cause, and those that they have caused. */
+export const billNotices = pgTable(
+  'bill_notices',
+  {
+    billId: text().notNull(),
+    day: smallint().$type<NoticeDay>().notNull(),
+    serviceNumber: text().notNull(),
+    /** Null once it has been sent. One that had no reason to go is deleted instead. */
+    dueAt: instant(),
+  },
+  table => [
+    primaryKey({ columns: [table.billId, table.day] }),
+    index()
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
   ],
 );

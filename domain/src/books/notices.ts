@@ -1,0 +1,52 @@
+import {
+  addDays,
+  daysBetween,
+  instantAt,
+  localDate,
+  type TimeZone,
+} from '../core/time';
+import type { BillFact } from './facts';
+
+const NOTICE_TIME = '09:00';
+const NEW_FOR_DAYS = 7;
+const OVERDUE_DAYS = [1, 7] as const;
+const HISTORY_AFTER_DAYS = 7;
+
+/** 0 announces a new bill; 1 and 7 are the days after its due date. */
+export type NoticeDay = 0 | (typeof OVERDUE_DAYS)[number];
+
+export function isNewBill(issueDate: string, today: string): boolean {
+  return daysBetween(issueDate, today) <= NEW_FOR_DAYS;
+}
+
+/** The notices that a bill imported at `now` may cause, and when each falls due. History has none. */
+export function noticesAhead(
+  { issueDate, dueDate }: Pick<BillFact, 'issueDate' | 'dueDate'>,
+  now: number,
+  timeZone: TimeZone,
+): { day: NoticeDay; dueAt: number }[] {
+  const today = localDate(now, timeZone);
+  if (daysBetween(dueDate, today) > HISTORY_AFTER_DAYS) return [];
+  const overdue = OVERDUE_DAYS.map(day => ({
+    day,
+    dueAt: instantAt(addDays(dueDate, day), NOTICE_TIME, timeZone),
+  }));
+  if (!isNewBill(issueDate, today)) return overdue;
+  const dueAt =
+    issueDate > today ? instantAt(issueDate, NOTICE_TIME, timeZone) : now;
+  return [{ day: 0, dueAt }, ...overdue];
+}
+
+/** Which of a bill's due notices are worth sending now. */
+export function noticesToSend(
+  due: readonly NoticeDay[],
+  bill: { issueDate: string; remainingClp: number },
+  today: string,
+): NoticeDay[] {
+  const latest = Math.max(...due);
+  return due.filter(day =>
+    day === 0
+      ? isNewBill(bill.issueDate, today)
+      : day === latest && bill.remainingClp > 0,
+  );
+}
