@@ -32,7 +32,7 @@ function dropNulls(value: unknown, depth = 3): unknown {
   return value ?? undefined;
 }
 
-async function importRecords<Item>(
+export async function importRecords<Item>(
   body: unknown,
   schema: z.ZodType<Item>,
   store: Store<Item>,

@@ -1,0 +1,119 @@
+import { TIME_ZONES } from '@electricity-bill/domain/core/time';
+import { Argument, type Command, Option } from 'commander';
+import { openBackOffice } from '../backOffice';
+import { BACK_OFFICE_SETTINGS, helpFooter } from '../help';
+import type { ReadOptions } from '../reading/options';
+import type { Outcome } from './importFile';
+import { type Kind, KINDS } from './kinds';
+
+type ImportOptions = ReadOptions & { preview?: boolean };
+
+function conclude({ summary, isComplete }: Outcome, isPreview = false): void {
+  // A preview's standard output holds only its records.
+  if (isPreview) console.error(`Preview, with nothing sent. ${summary}`);
+  else console.log(summary);
+  if (!isComplete) process.exitCode = 1;
+}
+
+const collect = (value: string, earlier: string[] = []): string[] => [
+  ...earlier,
+  value,
+];
+
+function describeColumns(): string {
+  const kinds = Object.entries(KINDS).map(([kind, { layout }]) => {
+    const names = layout().fields.map(({ path, required }) =>
+      required ? path : `[${path}]`,
+    );
+    const lines = names.join(' ').match(/\S.{0,60}(?= |$)/g) ?? [];
+    return `  ${kind.padEnd(15)}${lines.join(`\n${' '.repeat(17)}`)}`;
+  });
+  return ['', 'Columns, with the optional ones in brackets:', ...kinds].join(
+    '\n',
+  );
+}
+
+function addImport(program: Command): void {
+  program
+    .command('import')
+    .summary('load a CSV or JSON file into a running server')
+    .description(
+      'Load a CSV or JSON file into a running server. Good records are kept, each refused one is named by its line, and the exit code is then 1. Running it again is safe. In a CSV, a bill takes a row for each of its lines.',
+    )
+    .addArgument(
+      new Argument('<kind>', 'what the file holds').choices(Object.keys(KINDS)),
+    )
+    .argument('<file>', 'the file, or - for standard input')
+    .addOption(
+      new Option(
+        '--decimal <mark>',
+        'the decimal mark, where 1.234 could be read two ways',
+      ).choices(['comma', 'point']),
+    )
+    .addOption(
+      new Option(
+        '--dates <order>',
+        'day or month first, where 01/02/2026 could be either',
+      ).choices(['dmy', 'mdy']),
+    )
+    .addOption(
+      new Option(
+        '--time-zone <zone>',
+        'the zone of times with no offset; Santiago unless given',
+      ).choices(TIME_ZONES),
+    )
+    .option('--encoding <name>', 'such as cp850, if not Unicode or Windows')
+    .option('--column <header=field>', 'read a column as a field', collect)
+    .option('--ignore <header>', 'leave a column out', collect)
+    .option('--preview', 'print the records as they are read, and send nothing')
+    .addHelpText('after', describeColumns)
+    .addHelpText(
+      'after',
+      helpFooter(BACK_OFFICE_SETTINGS, [
+        'import services services.csv',
+        'import bills boletas.csv --column "Documento=id" --decimal comma',
+      ]),
+    )
+    .action(async (kind: Kind, file: string, options: ImportOptions) => {
+      const { importFile } = await import('./importFile');
+      const { toPreview, toServer } = await import('./destinations');
+      const destination = options.preview
+        ? toPreview(kind, console.log)
+        : toServer(kind, openBackOffice());
+      const outcome = await importFile(
+        destination,
+        kind,
+        file,
+        options,
+        process.stderr,
+      );
+      conclude(outcome, options.preview);
+    });
+}
+
+function addUploadPdf(program: Command): void {
+  program
+    .command('upload-pdf')
+    .summary("attach the company's own PDFs to imported bills")
+    .description(
+      "Attach the company's own PDFs to imported bills, in place of the generated ones. Each file is named after its bill's id.",
+    )
+    .argument('<files...>', 'PDF files, such as B-1001.pdf')
+    .option('--bill <id>', 'the bill, for one file with another name')
+    .addHelpText(
+      'after',
+      helpFooter(BACK_OFFICE_SETTINGS, [
+        'upload-pdf pdfs/*.pdf',
+        'upload-pdf enero.pdf --bill B-1001',
+      ]),
+    )
+    .action(async (files: string[], { bill }: { bill?: string }) => {
+      const { uploadPdfs } = await import('./uploadPdf');
+      conclude(await uploadPdfs(openBackOffice(), files, bill, process.stderr));
+    });
+}
+
+export function addImportCommands(program: Command): void {
+  addImport(program);
+  addUploadPdf(program);
+}

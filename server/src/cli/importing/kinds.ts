@@ -1,0 +1,48 @@
+import {
+  billRecord,
+  paymentRecord,
+} from '@electricity-bill/domain/billing/records';
+import { officeRecord } from '@electricity-bill/domain/offices/schemas';
+import {
+  companyRecord,
+  serviceRecord,
+} from '@electricity-bill/domain/services/schemas';
+import { finishedInterruption } from '@electricity-bill/domain/supply/records';
+import type * as z from 'zod';
+import { type Layout, type LayoutHints, layoutOf } from '../reading/layout';
+import { ALIASES } from '../reading/spanish';
+
+interface Described {
+  record: z.ZodType;
+  layout(): Layout;
+}
+
+function kind(
+  record: z.ZodType,
+  { key = 'id', aliases, types }: Partial<LayoutHints>,
+): Described {
+  const hints = { key, types, aliases: { ...ALIASES, ...aliases } };
+  return { record, layout: () => layoutOf(record, hints) };
+}
+
+/** Each kind is also its route. They stand in the order in which a new server needs them. */
+export const KINDS = {
+  companies: kind(companyRecord, { aliases: { id: 'company id, código' } }),
+  services: kind(serviceRecord, { key: 'serviceNumber' }),
+  bills: kind(billRecord, {
+    aliases: { id: 'bill id, folio, boleta, número de boleta' },
+    types: { period: 'month' },
+  }),
+  payments: kind(paymentRecord, {
+    aliases: { id: 'payment id, comprobante, número de comprobante' },
+    types: { paidAt: 'instantOrDate' },
+  }),
+  offices: kind(officeRecord, {
+    aliases: { id: 'office id, código' },
+    types: { lat: 'degrees', lng: 'degrees' },
+  }),
+  interruptions: kind(finishedInterruption, {
+    aliases: { id: 'interruption id, código, evento' },
+  }),
+};
+export type Kind = keyof typeof KINDS;
