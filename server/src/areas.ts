@@ -1,8 +1,16 @@
 import { accounts } from './accounts/area';
 import { billing } from './billing/area';
 import type { Area } from './infra/area';
+import { notifications } from './notifications/area';
 import { offices } from './offices/area';
 import { operations } from './operations/area';
 import { services } from './services/area';
 
-export const AREAS: Area[] = [accounts, services, billing, offices, operations];
+export const AREAS: Area[] = [
+  accounts,
+  services,
+  billing,
+  notifications,
+  offices,
+  operations,
+];

@@ -1,7 +1,7 @@
 import { SECOND } from '@electricity-bill/domain/core/time';
-import { eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
-import type { Db } from '../infra/database/sql';
+import { type Db, fromNow } from '../infra/database/sql';
 import type { Duty } from '../infra/duties';
 import { isBadRecipient, MAIL_TIMEOUT } from '../infra/mail';
 import { seal, unseal } from '../infra/secrets';
@@ -11,9 +11,6 @@ import { accountMail } from './tables';
 const BATCH = 20;
 const LEASE = 3 * MAIL_TIMEOUT;
 const RETRY = 2 * SECOND;
-
-const after = (milliseconds: number): SQL =>
-  sql`now() + ${milliseconds} * interval '1 millisecond'`;
 
 /** Stores a letter for `sendAccountMail`, encrypted, since it may hold a code. */
 export async function queueLetter(
@@ -36,7 +33,7 @@ function claimLetters(db: Db): Promise<(typeof accountMail.$inferSelect)[]> {
     .for('update', { skipLocked: true });
   return db
     .update(accountMail)
-    .set({ nextTryAt: after(LEASE) })
+    .set({ nextTryAt: fromNow(LEASE) })
     .where(inArray(accountMail.id, due))
     .returning();
 }
@@ -75,7 +72,7 @@ export const sendAccountMail: Duty = {
           else
             await db
               .update(accountMail)
-              .set({ nextTryAt: after(RETRY) })
+              .set({ nextTryAt: fromNow(RETRY) })
               .where(itself);
         }),
       );

@@ -11,8 +11,10 @@ export interface LinkFacts {
 export interface Events {
   serviceLinked: LinkFacts;
   serviceUnlinked: LinkFacts;
-  /** These links have just ended, because their services have a new holder. */
-  holderChanged: LinkFacts[];
+  /** These links have just ended, because their services have a new holder. The address is as it was. */
+  holderChanged: (LinkFacts & { address: string })[];
+  /** The user's row has just been deleted. Emit it last in the transaction. */
+  accountDeleted: { userId: number };
 }
 
 export type Reactions = {

@@ -37,6 +37,7 @@ const serverSettings = commonSettings.extend({
     error: 'must be an smtp:// or smtps:// address',
   }),
   MAIL_FROM: z.string('is required'),
+  NOTICE_MAILS_PER_SECOND: z.coerce.number().int().min(1).default(20),
   FILES_DIR: z.string().optional(),
   ...gatewaySettings,
   S3_BUCKET: z.string().optional(),

@@ -15,6 +15,9 @@ import { mailings } from './tables';
 /** Carries the newest inbox id to every instance. */
 export const INBOX_GREW = 'inbox_grew';
 
+/** Says that there is mail to send now. */
+export const MAIL_DUE = 'notice_mail_due';
+
 /** Carries the id of an interruption that changed without a notice. */
 export const SUPPLY_CHANGED = 'supply_changed';
 
@@ -41,11 +44,10 @@ async function storeNotices(
 ): Promise<void> {
   await lockInbox(tx);
   await tx.execute(sql`
-    insert into notices (key, facts, created_at)
-    select key, facts, ${toIso(now)}::timestamptz
+    insert into notices (key, facts, last_sent_at)
+    select distinct on (key) key, facts, ${toIso(now)}::timestamptz
     from json_to_recordset(${JSON.stringify(given)}::text::json) as given (key text, facts jsonb)
-    where not exists (select from notices n where n.key = given.key)
-    on conflict do nothing`);
+    on conflict (key) do update set last_sent_at = greatest(notices.last_sent_at, excluded.last_sent_at)`);
 }
 
 async function fill(tx: Db, addressed: SQL, now: number): Promise<Filled> {
@@ -88,6 +90,7 @@ export async function deliver(
     await tx
       .insert(mailings)
       .values({ firstId, lastId, unlessCollected, dueAt });
+    if (!unlessCollected) await notify(tx, MAIL_DUE, '');
   }
   return count;
 }

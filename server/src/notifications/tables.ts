@@ -21,7 +21,7 @@ export const notices = pgTable('notices', {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
   key: text().notNull().unique(),
   facts: jsonb().$type<NoticeFacts>().notNull(),
-  createdAt: instant().notNull(),
+  lastSentAt: instant().notNull(),
 });
 
 /**

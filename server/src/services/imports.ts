@@ -64,6 +64,7 @@ export function importServices(
       .select({
         serviceNumber: services.serviceNumber,
         company: services.company,
+        address: services.address,
         holderIdHash: services.holderIdHash,
       })
       .from(services)
@@ -104,17 +105,30 @@ export function importServices(
     }
     await upsertServices(tx, [...latest.values()], context.now());
 
-    const handedOver = stored
-      .filter(
-        ({ serviceNumber, holderIdHash }) =>
-          (latest.get(serviceNumber)?.holderIdHash ?? holderIdHash) !==
-          holderIdHash,
-      )
-      .map(service => service.serviceNumber);
+    const handedOver = new Map(
+      stored
+        .filter(
+          ({ serviceNumber, holderIdHash }) =>
+            (latest.get(serviceNumber)?.holderIdHash ?? holderIdHash) !==
+            holderIdHash,
+        )
+        .map(service => [service.serviceNumber, service.address]),
+    );
     const ended = await tx
       .delete(links)
-      .where(sql`service_number = any(${array(handedOver, 'text')})`)
+      .where(
+        sql`service_number = any(${array([...handedOver.keys()], 'text')})`,
+      )
       .returning();
-    if (ended.length > 0) await emit(context, tx, 'holderChanged', ended);
+    if (ended.length > 0)
+      await emit(
+        context,
+        tx,
+        'holderChanged',
+        ended.map(link => ({
+          ...link,
+          address: handedOver.get(link.serviceNumber)!,
+        })),
+      );
   });
 }

@@ -38,6 +38,11 @@ export function array(values: readonly unknown[], type: string): SQL {
   return sql`${sql.param(values)}::${sql.raw(type)}[]`;
 }
 
+/** By the database's clock, which leases and retries use. */
+export function fromNow(milliseconds: number): SQL {
+  return sql`now() + ${milliseconds} * interval '1 millisecond'`;
+}
+
 /** Tells every instance's listeners, when and if the transaction commits. */
 export async function notify(
   db: Db,

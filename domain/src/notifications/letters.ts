@@ -1,0 +1,68 @@
+import type { Language } from '../core/text';
+import type { NoticeFacts, NoticeKind } from './facts';
+import { COLLECTION_WAIT } from './limits';
+import { type Reader, wordNotice } from './wording';
+
+export interface WaitingLetter {
+  facts: NoticeFacts;
+  /** What the user has been told since about the same interruption and service, oldest first. */
+  later: NoticeFacts[];
+  sentAt: number;
+  /** How often the mail server has turned it away. */
+  failures: number;
+}
+
+const FAULT_ENDINGS: NoticeKind[] = ['restored', 'faultWithdrawn', 'faultLeft'];
+
+function faultAsItStands(
+  first: NoticeFacts<'faultPublished'>,
+  later: NoticeFacts[],
+): NoticeFacts | undefined {
+  let fault = first;
+  for (const facts of later) {
+    if (FAULT_ENDINGS.includes(facts.kind)) return undefined;
+    if (facts.kind === 'estimate')
+      fault = { ...fault, estimatedRestore: facts.estimatedRestore };
+    if (facts.kind === 'faultConfirmed')
+      fault = { ...facts, kind: 'faultPublished' };
+  }
+  return fault;
+}
+
+/** What a waiting letter should say now, or nothing once it is out of date. */
+export function factsToMail(
+  { facts, later, sentAt, failures }: WaitingLetter,
+  now: number,
+): NoticeFacts | undefined {
+  if (facts.kind === 'faultPublished') return faultAsItStands(facts, later);
+  if (!('endsAt' in facts)) return undefined;
+  const heldUp = failures > 0 || now - sentAt > COLLECTION_WAIT;
+  if (!heldUp) return facts;
+  const previous = facts.kind === 'cutMoved' ? facts.previous : undefined;
+  const mattersUntil = Math.max(facts.endsAt, previous?.endsAt ?? 0);
+  return later.length === 0 && now < mattersUntil ? facts : undefined;
+}
+
+export interface Sender {
+  companyName: string;
+  callCentre: string;
+}
+
+const FOOTERS: Record<Language, (sender: Sender) => string> = {
+  es: ({ companyName, callCentre }) =>
+    `Revisa el estado actual en la app, o llama a ${companyName} al ${callCentre}.\n\nPuedes desactivar estos correos en la app, en Más > Perfil.`,
+  en: ({ companyName, callCentre }) =>
+    `See the current status in the app, or call ${companyName} on ${callCentre}.\n\nYou can switch these emails off in the app, under More > Profile.`,
+};
+
+/** Plain text with no service number, whose six digits a phone would offer as a sign-in code. */
+export function wordLetter(
+  facts: NoticeFacts,
+  reader: Reader & Sender,
+): { subject: string; text: string } {
+  const { title, body } = wordNotice(facts, reader);
+  return {
+    subject: title,
+    text: `${title}\n\n${body}\n\n${FOOTERS[reader.language](reader)}`,
+  };
+}

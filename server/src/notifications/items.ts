@@ -1,0 +1,96 @@
+import type { Language } from '@electricity-bill/domain/core/text';
+import { type TimeZone, toIso } from '@electricity-bill/domain/core/time';
+import {
+  type NoticeFacts,
+  type NotificationType,
+  TYPE_OF,
+} from '@electricity-bill/domain/notifications/facts';
+import type { Notification } from '@electricity-bill/domain/notifications/schemas';
+import {
+  type Reader,
+  wordNotice,
+} from '@electricity-bill/domain/notifications/wording';
+import { serviceName } from '@electricity-bill/domain/services/name';
+
+/** An inbox row with all that its wording needs. */
+export interface Item {
+  id: number;
+  userId: number;
+  serviceNumber: string;
+  read: boolean;
+  sentAt: number;
+  facts: NoticeFacts;
+  language: Language;
+  muted: NotificationType[] | null;
+  linked: boolean;
+  alias: string | null;
+  address: string;
+  timeZone: TimeZone;
+}
+
+export const ITEM_COLUMNS = `
+  i.id, i.user_id as "userId", i.service_number as "serviceNumber", i.read,
+  round(date_part('epoch', i.sent_at) * 1000) as "sentAt", n.facts, u.language, p.muted,
+  l.user_id is not null as linked, case when l.user_id is null then i.former_name else l.alias end as alias,
+  s.address, s.time_zone as "timeZone"`;
+
+/** Follows a selection of inbox rows named `i`. */
+export const ITEM_JOINS = `
+  join notices n on n.id = i.notice_id
+  join users u on u.id = i.user_id
+  join services s on s.service_number = i.service_number
+  left join links l on l.user_id = i.user_id and l.service_number = i.service_number
+  left join notification_preferences p on p.user_id = i.user_id`;
+
+export function readerOf(item: Item): Reader {
+  const { language, timeZone, sentAt } = item;
+  return { language, timeZone, sentAt, serviceName: serviceName(item) };
+}
+
+export function isMuted({ muted, facts }: Item): boolean {
+  return muted?.includes(TYPE_OF[facts.kind]) ?? false;
+}
+
+function alertOf(item: Item): Notification['alert'] {
+  if (isMuted(item)) return 'none';
+  return item.facts.kind === 'estimate' ? 'silent' : 'sound';
+}
+
+type Subject = Pick<
+  Notification,
+  'interruptionId' | 'billId' | 'thread' | 'target'
+>;
+
+function subjectOf({ id, facts, serviceNumber, linked }: Item): Subject {
+  if ('interruptionId' in facts) {
+    return {
+      interruptionId: facts.interruptionId,
+      thread: `supply/${serviceNumber}/${facts.interruptionId}`,
+      target: linked ? `/services/${serviceNumber}/supply` : undefined,
+    };
+  }
+  if ('billId' in facts) {
+    return {
+      billId: facts.billId,
+      thread: `bill/${facts.billId}`,
+      target: linked ? `/bills/${encodeURIComponent(facts.billId)}` : undefined,
+    };
+  }
+  return { thread: `notice/${id}` };
+}
+
+export function presentItem(item: Item): Notification {
+  const reader = readerOf(item);
+  return {
+    id: String(item.id),
+    userId: String(item.userId),
+    serviceNumber: item.serviceNumber,
+    serviceName: reader.serviceName,
+    type: TYPE_OF[item.facts.kind],
+    ...wordNotice(item.facts, reader),
+    ...subjectOf(item),
+    alert: alertOf(item),
+    read: item.read,
+    sentAt: toIso(item.sentAt),
+  };
+}

@@ -1,0 +1,122 @@
+import { pageOf } from '@electricity-bill/domain/core/lists';
+import {
+  device,
+  deviceRequest,
+  inboxPage,
+  inboxQuery,
+  preferenceChanges,
+  preferences,
+  readAllRequest,
+  readRequest,
+  unreadCounts,
+} from '@electricity-bill/domain/notifications/schemas';
+import type { Routes } from '../infra/area';
+import { listDevices, registerDevice } from './devices';
+import { countUnread, listNotifications } from './list';
+import { changePreferences, getPreferences } from './preferences';
+import { markAllRead, markRead } from './read';
+
+export const inboxRoutes: Routes = (api, context) => {
+  api.get(
+    '/notifications',
+    {
+      schema: {
+        summary: 'List the inbox, or what is new in it since a checkpoint',
+        querystring: inboxQuery,
+        response: { 200: inboxPage },
+      },
+    },
+    ({ session, query }) => listNotifications(context, session.userId, query),
+  );
+
+  api.get(
+    '/notifications/unread',
+    {
+      schema: {
+        summary: 'Count the unread notifications',
+        response: { 200: unreadCounts },
+      },
+    },
+    ({ session }) => countUnread(context, session.userId),
+  );
+
+  api.post(
+    '/notifications/read',
+    {
+      schema: {
+        summary: 'Mark notifications as read',
+        body: readRequest,
+        response: { 200: unreadCounts },
+      },
+    },
+    async ({ session, body }) => {
+      await markRead(context.db, session.userId, body);
+      return countUnread(context, session.userId);
+    },
+  );
+
+  api.post(
+    '/notifications/read-all',
+    {
+      schema: {
+        summary: 'Mark all notifications as read, up to an id',
+        body: readAllRequest,
+        response: { 200: unreadCounts },
+      },
+    },
+    async ({ session, body }) => {
+      await markAllRead(context.db, session.userId, body);
+      return countUnread(context, session.userId);
+    },
+  );
+};
+
+export const settingRoutes: Routes = (api, context) => {
+  api.get(
+    '/notifications/preferences',
+    {
+      schema: {
+        summary: 'Read the notification preferences',
+        response: { 200: preferences },
+      },
+    },
+    ({ session }) => getPreferences(context.db, session.userId),
+  );
+
+  api.patch(
+    '/notifications/preferences',
+    {
+      schema: {
+        summary: 'Switch types of notification, or email, on or off',
+        body: preferenceChanges,
+        response: { 200: preferences },
+      },
+    },
+    ({ session, body }) => changePreferences(context.db, session.userId, body),
+  );
+
+  api.put(
+    '/devices/current',
+    {
+      schema: {
+        summary: "Register this session's device",
+        body: deviceRequest,
+        response: { 200: device },
+      },
+    },
+    ({ session, body }) => registerDevice(context, session, body),
+  );
+
+  api.get(
+    '/devices',
+    {
+      schema: {
+        summary: 'List the signed-in devices',
+        response: { 200: pageOf(device) },
+      },
+    },
+    async ({ session }) => ({
+      items: await listDevices(context.db, session.userId),
+    }),
+  );
+};
