@@ -132,7 +132,7 @@ CREATE TABLE "notices" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notices_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"key" text NOT NULL,
 	"facts" jsonb NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"last_sent_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "notices_key_unique" UNIQUE("key")
 );
 --> statement-breakpoint
