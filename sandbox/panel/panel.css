@@ -21,7 +21,7 @@
     transform: translateZ(0);
   }
   #root,
-  body > div > div {
+  [role='dialog'] {
     border-radius: 24px;
     overflow: hidden;
   }

@@ -1,10 +1,9 @@
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import { QueryObserver } from '@tanstack/react-query';
-import { setPreferences } from '../config/preferences';
 import { loadAreas } from './areas';
 import { queryClient } from './cache';
 import { fetchAhead } from './fetchAhead';
-import { cachedServices, serviceKey, servicesQuery } from './services';
+import { serviceKey, servicesQuery } from './services';
 import { currentSession, useSession, type Session } from './session';
 
 function books(service?: LinkedService): string {
@@ -45,11 +44,11 @@ function followServices(before: LinkedService[]): () => void {
   const follow = (): void => {
     const { data, dataUpdatedAt, isSuccess, isFetching } =
       observer.getCurrentResult();
-    if (!isSuccess || isFetching || dataUpdatedAt === seenAt) return;
+    if (!isSuccess || isFetching) return;
+    if (data === before && dataUpdatedAt === seenAt) return;
     seenAt = dataUpdatedAt;
     reconcile(before, data);
     before = data;
-    if (data[0]) setPreferences({ callCentre: data[0].callCentre });
     fetchAhead();
   };
   const stop = observer.subscribe(follow);
@@ -60,7 +59,7 @@ function followServices(before: LinkedService[]): () => void {
 /** Runs every area's work until the session ends. `known` is the list that the cache opened with. */
 export async function workWhileSignedIn(
   session: Session,
-  known = cachedServices(),
+  known: LinkedService[],
 ): Promise<void> {
   const areas = await loadAreas();
   if (session !== currentSession()) return;

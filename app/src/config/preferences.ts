@@ -1,4 +1,5 @@
 import type { Language } from '@electricity-bill/domain/core/text';
+import type { CallCentre } from '@electricity-bill/domain/services/schemas';
 import { create } from 'zustand';
 import { phoneStorage } from '../api/storage';
 
@@ -11,8 +12,8 @@ interface Preferences {
   language?: Language;
   /** The server's clock minus the phone's, in milliseconds. */
   clockOffset: number;
-  /** The last company's number, so that Sign in can offer it with no network. */
-  callCentre?: string;
+  /** Kept so that Sign in can offer them with no network. */
+  callCentres?: CallCentre[];
 }
 
 const KEY = 'preferences';

@@ -25,6 +25,9 @@ export const companyRecord = z.object({
 });
 export type CompanyRecord = z.infer<typeof companyRecord>;
 
+export const callCentre = companyRecord.pick({ name: true, callCentre: true });
+export type CallCentre = z.infer<typeof callCentre>;
+
 export const serviceRecord = z.object({
   serviceNumber,
   holderId: rut,

@@ -1,4 +1,8 @@
 import type { Area } from '../infra/area';
-import { backofficeRoutes, customerRoutes } from './routes';
+import { backofficeRoutes, customerRoutes, publicRoutes } from './routes';
 
-export const services: Area = { customerRoutes, backofficeRoutes };
+export const services: Area = {
+  publicRoutes,
+  customerRoutes,
+  backofficeRoutes,
+};

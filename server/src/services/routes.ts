@@ -1,6 +1,7 @@
 import { serviceParams } from '@electricity-bill/domain/core/fields';
 import { pageOf, pageQuery } from '@electricity-bill/domain/core/lists';
 import {
+  callCentre,
   companyRecord,
   linkChanges,
   linkedService,
@@ -14,8 +15,27 @@ import { readCursor, toPage } from '../infra/pages';
 import { getLinkedService, listLinkedServices } from './home';
 import { importCompanies, importServices } from './imports';
 import { linkService, renameService, unlinkService } from './links';
+import { companies } from './tables';
 
 const skipped = z.int().min(0);
+
+export const publicRoutes: Routes = (api, { db }) => {
+  api.get(
+    '/v1/call-centres',
+    {
+      schema: {
+        summary: 'List the numbers to call, for those who cannot sign in',
+        response: { 200: pageOf(callCentre) },
+      },
+    },
+    async () => ({
+      items: await db
+        .select({ name: companies.name, callCentre: companies.callCentre })
+        .from(companies)
+        .orderBy(companies.name),
+    }),
+  );
+};
 
 export const customerRoutes: Routes = (api, context) => {
   api.get(

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../api/session';
-import { call } from '../../components/actions';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Mark } from '../../components/Header';
 import { Column, Inline } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { setPreferences, usePreferences } from '../../config/preferences';
-import { settings } from '../../config/settings';
+import { setPreferences } from '../../config/preferences';
 import { useOnline } from '../../hooks/useOnline';
 import { accountStrings } from '../../i18n/account';
 import { commonStrings } from '../../i18n/common';
@@ -18,29 +16,18 @@ import { useLanguage } from '../../i18n/language';
 import { moreStrings } from '../../i18n/more';
 import { useStrings } from '../../i18n/strings';
 import { ThemeSheet } from '../more/settingSheets';
+import { CallCentreButton } from './CallCentreButton';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 /** What must work before signing in: calling for help, and reading the screen at all. */
 function Extras(): ReactNode {
   const t = useStrings(moreStrings);
-  const common = useStrings(commonStrings);
   const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
-  const callCentre =
-    usePreferences(preferences => preferences.callCentre) ??
-    settings.callCentre;
   const [choosingTheme, setChoosingTheme] = useState(false);
   return (
     <Inline wrap style={styles.extras}>
-      {callCentre ? (
-        <Button
-          variant="plain"
-          icon="phone-outline"
-          label={common('callCentre')}
-          onPress={() => call(callCentre)}
-          style={styles.call}
-        />
-      ) : null}
+      <CallCentreButton />
       <Button
         variant="plain"
         icon="translate"
@@ -104,5 +91,4 @@ const styles = StyleSheet.create({
   middle: { marginVertical: 'auto' },
   brand: { alignItems: 'center' },
   extras: { justifyContent: 'center' },
-  call: { width: '100%' },
 });
