@@ -5,11 +5,13 @@ import { notifications } from './notifications/area';
 import { offices } from './offices/area';
 import { operations } from './operations/area';
 import { services } from './services/area';
+import { supply } from './supply/area';
 
 export const AREAS: Area[] = [
   accounts,
   services,
   billing,
+  supply,
   notifications,
   offices,
   operations,

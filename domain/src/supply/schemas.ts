@@ -1,6 +1,7 @@
 // What customers read about their supply.
 import * as z from 'zod';
 import { instant } from '../core/fields';
+import { openOutage } from '../reports/schemas';
 import { STAGES } from './stages';
 
 export const interruptionKind = z.enum(['fault', 'scheduledCut']);
@@ -72,6 +73,9 @@ export const supplyStatus = z.object({
     .describe('For a cut with no estimate, its planned end'),
   estimatePassed: z.boolean(),
   restoredAt: instant.optional(),
+  openOutage: openOutage
+    .optional()
+    .describe('The open outage report, whoever made it'),
   updatedAt: instant,
   checkedAt: instant.describe("The server's time when it answered"),
   interruptions: z

@@ -20,7 +20,7 @@ const STATES: Record<Phase, SupplyStatus['state']> = {
 
 export type DerivedStatus<Item extends Interruption> = Omit<
   SupplyStatus,
-  'serviceNumber' | 'updatedAt' | 'checkedAt' | 'interruptions'
+  'serviceNumber' | 'updatedAt' | 'checkedAt' | 'interruptions' | 'openOutage'
 > & { interruptions: Item[] };
 
 /** When the interruption leaves the screen if nothing more is said. A running fault never does. */

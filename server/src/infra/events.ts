@@ -7,6 +7,18 @@ export interface LinkFacts {
   alias: string | null;
 }
 
+export interface Place {
+  communeKey: string;
+  feeder?: string | null;
+}
+
+/** A new service has no `from`. */
+export interface ServiceMove {
+  serviceNumber: string;
+  from?: Place;
+  to: Place;
+}
+
 /** What one area tells the others, inside the transaction in which it happens. */
 export interface Events {
   serviceLinked: LinkFacts;
@@ -15,6 +27,12 @@ export interface Events {
   holderChanged: (LinkFacts & { address: string })[];
   /** The user's row has just been deleted. Emit it last in the transaction. */
   accountDeleted: { userId: number };
+  /** These links have just ended, because their services have a new holder. */
+  holderChanged: LinkFacts[];
+  /** These services were just imported, or given another commune or feeder. */
+  servicesMoved: ServiceMove[];
+  /** Power is back, in all of the interruption's area or in a part. */
+  supplyRestored: { interruptionId: string };
 }
 
 export type Reactions = {

@@ -1,15 +1,17 @@
 import { toIso } from '@electricity-bill/domain/core/time';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
-import { deriveStatus } from '@electricity-bill/domain/supply/status';
 import type { Context } from '../infra/context';
+import { presentSupply, supplyColumns, type SupplyRow } from '../supply/status';
 import { notLinked } from './access';
+
+type Row = Omit<LinkedService, 'supply'> & SupplyRow;
 
 const LINKED_SERVICES = `
   select l.id, l.user_id::text as "userId", service_number as "serviceNumber", l.alias, l.linked_at as "linkedAt",
     s.address, s.commune, s.tariff, s.time_zone as "timeZone",
     s.company, c.name as "companyName", c.colour as "companyColour", c.call_centre as "callCentre",
     coalesce(b.balance_clp, 0) as "balanceClp", coalesce(b.credit_clp, 0) as "creditClp",
-    b.due_date as "dueDate", b.last_billed_clp as "lastBilledClp"
+    b.due_date as "dueDate", b.last_billed_clp as "lastBilledClp", ${supplyColumns('$2')}
   from links l
   join services s using (service_number)
   join companies c on c.id = s.company
@@ -21,21 +23,22 @@ export async function listLinkedServices(
   context: Context,
   userId: number,
 ): Promise<LinkedService[]> {
-  const found = await context.prepared<Omit<LinkedService, 'supply'>>(
+  const now = context.now();
+  const checkedAt = toIso(now);
+  const found = await context.prepared<Row>(
     'linked-services',
     LINKED_SERVICES,
-    [userId],
+    [userId, checkedAt],
   );
-  const updatedAt = toIso(context.now());
-  return found.map(service => ({
+  return found.map(({ interruptions, openOutage, ...service }) => ({
     ...service,
     linkedAt: toIso(Date.parse(service.linkedAt)),
-    supply: {
-      serviceNumber: service.serviceNumber,
-      ...deriveStatus([], context.now()),
-      updatedAt,
-      checkedAt: updatedAt,
-    },
+    supply: presentSupply(
+      service.serviceNumber,
+      { interruptions, openOutage },
+      now,
+      checkedAt,
+    ),
   }));
 }
 

@@ -7,7 +7,7 @@ import type {
 import { sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
 import { array, type Db, lock } from '../infra/database/sql';
-import { emit } from '../infra/events';
+import { emit, type Place, type ServiceMove } from '../infra/events';
 import type { Reject } from '../infra/imports';
 import { hashHolder } from './holder';
 import { companies, links, services } from './tables';
@@ -50,6 +50,18 @@ async function upsertServices(
       (excluded.holder_id_hash, excluded.address, excluded.commune, excluded.feeder, excluded.tariff, excluded.time_zone)`);
 }
 
+function movesOf(
+  stored: (Place & { serviceNumber: string })[],
+  given: ServiceRow[],
+): ServiceMove[] {
+  const places = new Map(stored.map(row => [row.serviceNumber, row]));
+  return given.flatMap(({ serviceNumber, communeKey, feeder = null }) => {
+    const from = places.get(serviceNumber);
+    if (from?.communeKey === communeKey && from.feeder === feeder) return [];
+    return { serviceNumber, from, to: { communeKey, feeder } };
+  });
+}
+
 export function importServices(
   context: Context,
   records: ServiceRecord[],
@@ -66,6 +78,8 @@ export function importServices(
         company: services.company,
         address: services.address,
         holderIdHash: services.holderIdHash,
+        communeKey: services.communeKey,
+        feeder: services.feeder,
       })
       .from(services)
       .where(
@@ -104,6 +118,8 @@ export function importServices(
       }
     }
     await upsertServices(tx, [...latest.values()], context.now());
+    const moves = movesOf(stored, [...latest.values()]);
+    if (moves.length > 0) await emit(context, tx, 'servicesMoved', moves);
 
     const handedOver = new Map(
       stored

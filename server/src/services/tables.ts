@@ -34,7 +34,11 @@ export const services = pgTable(
     tariff: text().notNull(),
     timeZone: text().$type<TimeZone>().notNull(),
   },
-  table => [index().on(table.communeKey), index().on(table.feeder)],
+  // A fan-out walks a commune or a feeder in the order of its service numbers.
+  table => [
+    index().on(table.communeKey, table.serviceNumber),
+    index().on(table.feeder, table.serviceNumber),
+  ],
 );
 
 export const links = pgTable(

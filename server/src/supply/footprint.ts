@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '../infra/database/sql';
+import { countServices, type Group, loadGroups, matching } from './census';
+import { interruptionAreas, restoredParts } from './tables';
+
+interface Span {
+  firstAddedIn: number;
+  removedIn: number | null;
+}
+
+/** An interruption's area and restored parts, held in memory while an update is worked out. */
+export class Footprint {
+  readonly #spans = new Map<string, Span>();
+  readonly #parts = new Map<string, number[]>();
+
+  static async load(tx: Db, serial: number): Promise<Footprint> {
+    const footprint = new Footprint();
+    const { key, firstAddedIn, removedIn } = interruptionAreas;
+    const spans = await tx
+      .select({ key, firstAddedIn, removedIn })
+      .from(interruptionAreas)
+      .where(eq(interruptionAreas.interruption, serial));
+    for (const span of spans) footprint.#spans.set(span.key, span);
+    const parts = await tx
+      .select({ key: restoredParts.key, revision: restoredParts.revision })
+      .from(restoredParts)
+      .where(eq(restoredParts.interruption, serial));
+    for (const part of parts) footprint.restore([part.key], part.revision);
+    return footprint;
+  }
+
+  /** Whether the area names the key now. */
+  has(key: string): boolean {
+    return this.#spans.get(key)?.removedIn === null;
+  }
+
+  get keys(): string[] {
+    return [...this.#spans.keys()].filter(key => this.has(key));
+  }
+
+  /** Makes `keys` the area, and says what that changed. */
+  replace(
+    keys: string[],
+    revision: number,
+  ): { added: string[]; removed: string[] } {
+    const kept = new Set(keys);
+    const removed = this.keys.filter(key => !kept.has(key));
+    const added = keys.filter(key => !this.has(key));
+    for (const key of removed) this.#spans.get(key)!.removedIn = revision;
+    for (const key of added) {
+      const firstAddedIn = this.#spans.get(key)?.firstAddedIn ?? revision;
+      this.#spans.set(key, { firstAddedIn, removedIn: null });
+    }
+    return { added, removed };
+  }
+
+  restore(keys: string[], revision: number): void {
+    for (const key of keys)
+      this.#parts.set(key, [...(this.#parts.get(key) ?? []), revision]);
+  }
+
+  /** The groups in the area, with the services of `otherKeys` told apart. */
+  async groups(tx: Db, otherKeys: string[] = []): Promise<Group[]> {
+    const keys = new Set([...this.keys, ...this.#parts.keys(), ...otherKeys]);
+    return matching(await loadGroups(tx, [...keys]), this);
+  }
+
+  /** The counterpart of `partRestoration`, which judges one service in SQL. */
+  isWaiting({ keys }: Group): boolean {
+    const restoredIn = keys.flatMap(key => this.#parts.get(key) ?? []);
+    return !restoredIn.some(revision =>
+      keys.some(key => {
+        const span = this.#spans.get(key);
+        return (
+          span &&
+          span.firstAddedIn < revision &&
+          (span.removedIn ?? Infinity) > revision
+        );
+      }),
+    );
+  }
+
+  count(groups: Group[]): { matched: number; waiting: number } {
+    return {
+      matched: countServices(groups),
+      waiting: countServices(groups.filter(group => this.isWaiting(group))),
+    };
+  }
+}

@@ -1,0 +1,73 @@
+import type { Page, PageQuery } from '@electricity-bill/domain/core/lists';
+import { MINUTE, toIso } from '@electricity-bill/domain/core/time';
+import { instant, recordId } from '@electricity-bill/domain/core/fields';
+import { HISTORY_SPAN } from '@electricity-bill/domain/supply/limits';
+import type {
+  Interruption,
+  PastInterruption,
+} from '@electricity-bill/domain/supply/schemas';
+import * as z from 'zod';
+import type { Context } from '../infra/context';
+import { readCursor, toPage } from '../infra/pages';
+import { requireOwnService } from '../services/access';
+import { interruptionsSince, LAPSES_AT, RESTORED_AT } from './membership';
+
+const cursorKey = z.tuple([instant, recordId]);
+
+/** A cut that was called off or closed before its start never happened. */
+const PAST_INTERRUPTIONS = `
+  select distinct on (starts_at, id) shown, restored_at as "restoredAt"
+  from services s, lateral (
+    select i.id, i.starts_at, i.shown, ${RESTORED_AT} as restored_at
+    ${interruptionsSince('$2::timestamptz')}
+      and (i.cancelled_at is null or part.restored_at is not null)
+      and coalesce(${RESTORED_AT}, ${LAPSES_AT}) between $2 and $3
+      and (i.ends_at is null or i.starts_at < coalesce(${RESTORED_AT}, i.ends_at))) own
+  where s.service_number = $1 and (starts_at, id) < ($4::timestamptz, $5::text)
+  order by starts_at desc, id desc limit $6`;
+
+interface Row {
+  shown: Interruption;
+  restoredAt: string | null;
+}
+
+function present({ shown, restoredAt }: Row): PastInterruption {
+  const { id, kind, cause, startsAt, endsAt } = shown;
+  const past = { id, kind, cause, startsAt, endsAt };
+  if (!restoredAt) return past;
+  const end = Date.parse(restoredAt);
+  const minutes = Math.max(
+    0,
+    Math.round((end - Date.parse(startsAt)) / MINUTE),
+  );
+  return { ...past, restoredAt: toIso(end), minutes };
+}
+
+export async function listPastInterruptions(
+  context: Context,
+  userId: number,
+  serviceNumber: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<PastInterruption>> {
+  const before = readCursor(cursor, cursorKey);
+  await requireOwnService(context, userId, serviceNumber);
+  const now = context.now();
+  const found = await context.prepared<Row>(
+    'past-interruptions',
+    PAST_INTERRUPTIONS,
+    [
+      serviceNumber,
+      toIso(now - HISTORY_SPAN),
+      toIso(now),
+      before ? toIso(Date.parse(before[0])) : '9999-01-01',
+      before?.[1] ?? '',
+      limit + 1,
+    ],
+  );
+  return toPage(
+    found,
+    limit,
+    ({ shown }) => [shown.startsAt, shown.id],
+    present,
+  );
+}

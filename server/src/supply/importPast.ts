@@ -1,0 +1,146 @@
+import { toIso } from '@electricity-bill/domain/core/time';
+import type { FinishedInterruption } from '@electricity-bill/domain/supply/records';
+import { entryOf, statementOf } from '@electricity-bill/domain/supply/revise';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../infra/context';
+import { array, type Db, lock, rows } from '../infra/database/sql';
+import type { Reject } from '../infra/imports';
+import { countServices, type Group, loadGroups } from './census';
+import { keysOfArea } from './keys';
+import { completeRow, replyFor, type Stored } from './store';
+import { interruptions } from './tables';
+
+function indexByKey(groups: Group[]): Map<string, Group[]> {
+  const index = new Map<string, Group[]>();
+  for (const group of groups) {
+    for (const key of group.keys) {
+      if (!index.has(key)) index.set(key, []);
+      index.get(key)!.push(group);
+    }
+  }
+  return index;
+}
+
+function rowOf(
+  record: FinishedInterruption,
+  matched: number,
+  before: Stored | undefined,
+): Omit<Stored, 'serial'> {
+  const { id, kind } = record;
+  const said = statementOf(record);
+  const restoredAt = toIso(Date.parse(record.restoredAt));
+  const earlier = before?.timeline.filter(
+    ({ event }) => event !== 'restored',
+  ) ?? [entryOf(said, 'published', said.startsAt)];
+  return completeRow({
+    revision: before?.revision ?? 1,
+    shown: {
+      id,
+      kind,
+      ...said,
+      urgent: false,
+      moved: false,
+      restoredAt,
+      updatedAt: restoredAt,
+    },
+    timeline: [entryOf(said, 'restored', restoredAt), ...earlier],
+    lastPartRestoredAt: before?.lastPartRestoredAt ?? null,
+    asOf: Date.parse(restoredAt),
+    matched,
+    waiting: 0,
+  });
+}
+
+async function store(
+  tx: Db,
+  given: (Omit<Stored, 'serial'> & { keys: string[] })[],
+): Promise<void> {
+  const instant = (column: string): ReturnType<typeof sql.raw> =>
+    sql.raw(`to_timestamp("${column}" / 1000.0)`);
+  const saved = await rows<{ serial: number }>(
+    tx,
+    sql`
+      insert into interruptions as i
+        (id, revision, shown, timeline, matched, waiting, starts_at, ends_at, restored_at, as_of, shown_until)
+      select id, revision, shown, timeline, matched, 0, ${instant('startsAt')}, ${instant('endsAt')},
+        ${instant('restoredAt')}, ${instant('asOf')}, ${instant('shownUntil')}
+      from json_to_recordset(${JSON.stringify(given.map(({ keys, ...row }) => row))}::text::json) as given (
+        id text, revision int, shown json, timeline json, matched int,
+        "startsAt" bigint, "endsAt" bigint, "restoredAt" bigint, "asOf" bigint, "shownUntil" bigint)
+      on conflict (id) do update set
+        shown = excluded.shown, timeline = excluded.timeline, matched = excluded.matched,
+        starts_at = excluded.starts_at, ends_at = excluded.ends_at, restored_at = excluded.restored_at,
+        shown_until = excluded.shown_until
+      where coalesce(i.restored_at, i.last_part_restored_at) is not null
+      returning serial`,
+  );
+  const serials = array(
+    saved.map(({ serial }) => serial),
+    'int',
+  );
+  await tx.execute(
+    sql`delete from interruption_areas where interruption = any(${serials})`,
+  );
+  await tx.execute(sql`
+    insert into interruption_areas (interruption, key, first_added_in, added_in, shown_until)
+    select serial, unnest(keys), 1, 1, shown_until
+    from json_to_recordset(${JSON.stringify(given.map(({ id, keys }) => ({ id, keys })))}::text::json)
+      as given (id text, keys text[])
+    join interruptions using (id)
+    where serial = any(${serials})`);
+}
+
+/** Loads history. It queues no notices, so it may not end an interruption that users still wait on. */
+export function importPastInterruptions(
+  context: Context,
+  records: FinishedInterruption[],
+  reject: Reject<FinishedInterruption>,
+): Promise<void> {
+  return context.db.transaction(async tx => {
+    await lock(tx, 'import-interruptions');
+    const now = context.now();
+    const known = await tx
+      .select()
+      .from(interruptions)
+      .where(
+        sql`id = any(${array(
+          records.map(record => record.id),
+          'text',
+        )})`,
+      )
+      .orderBy(interruptions.serial)
+      .for('update');
+    const stored = new Map(known.map(row => [row.id, row]));
+    const latest = new Map<string, FinishedInterruption>();
+    for (const record of records) {
+      const before = stored.get(record.id);
+      const state = before ? replyFor(before, false).state : 'restored';
+      if (Date.parse(record.restoredAt) > now)
+        reject(record, 'INVALID_INPUT', 'restoredAt: lies in the future');
+      else if (state !== 'restored')
+        reject(
+          record,
+          'ID_CONFLICT',
+          `id: "${record.id}" was published and is ${state}; an import cannot restore it`,
+        );
+      else latest.set(record.id, record);
+    }
+    const keyed = [...latest.values()].map(record => ({
+      record,
+      keys: [...keysOfArea(record.area).keys()],
+    }));
+    const groups = indexByKey(
+      await loadGroups(tx, [...new Set(keyed.flatMap(({ keys }) => keys))]),
+    );
+    await store(
+      tx,
+      keyed.map(({ record, keys }) => {
+        const own = new Set(keys.flatMap(key => groups.get(key) ?? []));
+        return {
+          ...rowOf(record, countServices([...own]), stored.get(record.id)),
+          keys,
+        };
+      }),
+    );
+  });
+}

@@ -1,0 +1,93 @@
+import { toIso } from '@electricity-bill/domain/core/time';
+import type {
+  InterruptionReply,
+  InterruptionUpdate,
+} from '@electricity-bill/domain/supply/records';
+import {
+  asOfAfter,
+  changesBetween,
+  entryOf,
+  isOutdated,
+  revise,
+} from '@electricity-bill/domain/supply/revise';
+import { stands } from '@electricity-bill/domain/supply/status';
+import type { Context } from '../infra/context';
+import { lock } from '../infra/database/sql';
+import { signalSupplyChange } from '../notifications/deliver';
+import { queueNotices } from './audience';
+import { keysFound, matching } from './census';
+import { Footprint } from './footprint';
+import { keysOfArea, listUnmatched } from './keys';
+import { findForUpdate, isClosed, replyFor, save, saveArea } from './store';
+
+/** Its cost follows the names in the area, not the services that they match. */
+export function publishInterruption(
+  context: Context,
+  id: string,
+  update: InterruptionUpdate,
+): Promise<InterruptionReply> {
+  const named = keysOfArea(update.area);
+  const keys = [...named.keys()];
+  return context.db.transaction(async tx => {
+    // A new interruption has no row to hold yet.
+    await lock(tx, `interruption:${id}`);
+    const now = context.now();
+    const before = await findForUpdate(tx, id);
+    if (before && (isClosed(before) || isOutdated(update, before.asOf)))
+      return replyFor(before, false);
+
+    const revision = (before?.revision ?? 0) + 1;
+    const footprint = before
+      ? await Footprint.load(tx, before.serial)
+      : new Footprint();
+    const formerKeys = footprint.keys;
+    const area = footprint.replace(keys, revision);
+    const groups = await footprint.groups(tx, area.removed);
+    const waiting = groups.filter(group => footprint.isWaiting(group));
+    const widened =
+      matching(waiting, new Set(formerKeys)).length < waiting.length;
+    const said = revise(
+      before && { ...before.shown, timeline: before.timeline },
+      update,
+      widened,
+      now,
+    );
+    const changes = before ? changesBetween(before.shown, said) : [];
+    if (before && area.added.length + area.removed.length > 0)
+      changes.push('area');
+    const unmatched = listUnmatched(named, keysFound(groups));
+    const asOf = asOfAfter(update, now);
+    if (before && changes.length === 0)
+      return replyFor(
+        await save(tx, before, { ...before, asOf }),
+        false,
+        unmatched,
+      );
+
+    const updatedAt = toIso(now);
+    const entry = entryOf(
+      said,
+      before ? 'updated' : 'published',
+      updatedAt,
+      changes,
+    );
+    const stored = await save(tx, before, {
+      revision,
+      shown: { id, ...said, updatedAt },
+      timeline: [entry, ...(before?.timeline ?? [])],
+      lastPartRestoredAt: before?.lastPartRestoredAt ?? null,
+      asOf,
+      ...footprint.count(groups),
+    });
+    await saveArea(tx, stored, area);
+    // Nobody who linked a service while a cut had lapsed was told of it.
+    const revived =
+      before && !stands(before.shown, now) && stands(stored.shown, now);
+    await queueNotices(tx, stored, now, {
+      entering: revived ? keys : area.added,
+      someLeave: area.removed.length > 0,
+    });
+    if (before) await signalSupplyChange(tx, id);
+    return replyFor(stored, true, unmatched);
+  });
+}

@@ -1,0 +1,94 @@
+import { toIso } from '@electricity-bill/domain/core/time';
+import type { OpenOutage } from '@electricity-bill/domain/reports/schemas';
+import { restoredInPart } from '@electricity-bill/domain/supply/revise';
+import type {
+  DetailedInterruption,
+  Interruption,
+  SupplyDetail,
+  SupplyStatus,
+} from '@electricity-bill/domain/supply/schemas';
+import {
+  deriveStatus,
+  shownUntil,
+} from '@electricity-bill/domain/supply/status';
+import type { Context } from '../infra/context';
+import { openOutageOf } from '../reports/openOutage';
+import { notLinked } from '../services/access';
+import { interruptionsSince } from './membership';
+
+type Found = [
+  shown: Interruption,
+  partRestoredAt: string | null,
+  timeline?: DetailedInterruption['timeline'],
+];
+
+export interface SupplyRow {
+  interruptions: Found[] | null;
+  openOutage: OpenOutage | null;
+}
+
+/** The columns of a `SupplyRow` for the `services` row aliased `s`. */
+export function supplyColumns(now: string, withTimeline = false): string {
+  // As a subquery the time is hidden from the planner, which then plans the statement only once.
+  return `
+    (select json_agg(json_build_array(i.shown, part.restored_at ${withTimeline ? ', i.timeline' : ''}))
+      ${interruptionsSince(`(select ${now}::timestamptz)`)}) as interruptions,
+    ${openOutageOf('s.service_number')} as "openOutage"`;
+}
+
+function ownInterruptions({ interruptions }: SupplyRow): Interruption[] {
+  const own = new Map<string, Interruption>();
+  for (const [shown, partRestoredAt, timeline] of interruptions ?? []) {
+    const whole = timeline ? { ...shown, timeline } : shown;
+    own.set(
+      whole.id,
+      partRestoredAt
+        ? restoredInPart(whole, toIso(Date.parse(partRestoredAt)))
+        : whole,
+    );
+  }
+  return [...own.values()];
+}
+
+export function presentSupply(
+  serviceNumber: string,
+  row: SupplyRow,
+  now: number,
+  checkedAt: string,
+): SupplyStatus {
+  const status = deriveStatus(ownInterruptions(row), now);
+  return {
+    serviceNumber,
+    ...status,
+    openOutage: row.openOutage ?? undefined,
+    updatedAt: status.interruptions[0]?.updatedAt ?? checkedAt,
+    checkedAt,
+  };
+}
+
+const OWN_SUPPLY = `
+  select ${supplyColumns('$3', true)}
+  from links l join services s using (service_number)
+  where l.user_id = $1 and service_number = $2`;
+
+export async function readSupply(
+  context: Context,
+  userId: number,
+  serviceNumber: string,
+): Promise<SupplyDetail> {
+  const now = context.now();
+  const checkedAt = toIso(now);
+  const [row] = await context.prepared<SupplyRow>('own-supply', OWN_SUPPLY, [
+    userId,
+    serviceNumber,
+    checkedAt,
+  ]);
+  if (!row) throw notLinked();
+  const cancelled = ownInterruptions(row).filter(
+    item => item.cancelledAt && now < shownUntil(item),
+  );
+  return {
+    ...presentSupply(serviceNumber, row, now, checkedAt),
+    cancelled,
+  } as SupplyDetail;
+}

@@ -1,0 +1,146 @@
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import { toIso } from '@electricity-bill/domain/core/time';
+import { RESTORED_SHOWN_FOR } from '@electricity-bill/domain/supply/limits';
+import type {
+  InterruptionReply,
+  Unmatched,
+} from '@electricity-bill/domain/supply/records';
+import { shownUntil } from '@electricity-bill/domain/supply/status';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { array, type Db } from '../infra/database/sql';
+import { listUnmatched } from './keys';
+import { interruptionAreas, interruptions } from './tables';
+
+export type Stored = typeof interruptions.$inferSelect;
+
+/** The columns from which the others follow. */
+export type Draft = Pick<
+  Stored,
+  | 'revision'
+  | 'timeline'
+  | 'lastPartRestoredAt'
+  | 'asOf'
+  | 'matched'
+  | 'waiting'
+> & { shown: Omit<Stored['shown'], 'customersAffected'> };
+
+const NEVER = Date.parse('9999-01-01');
+
+export function completeRow(draft: Draft): Omit<Stored, 'serial'> {
+  const { revision, shown, timeline, lastPartRestoredAt, asOf } = draft;
+  const { matched, waiting } = draft;
+  const instant = (iso?: string): number | null =>
+    iso ? Date.parse(iso) : null;
+  const partsShownUntil =
+    (lastPartRestoredAt ?? -Infinity) + RESTORED_SHOWN_FOR;
+  const everyPartRestored = lastPartRestoredAt !== null && waiting === 0;
+  return {
+    id: shown.id,
+    revision,
+    shown: { ...shown, customersAffected: waiting || matched },
+    timeline,
+    startsAt: Date.parse(shown.startsAt),
+    endsAt: instant(shown.endsAt),
+    restoredAt: instant(shown.restoredAt),
+    cancelledAt: instant(shown.cancelledAt),
+    lastPartRestoredAt,
+    shownUntil:
+      everyPartRestored && matched > 0
+        ? partsShownUntil
+        : Math.min(NEVER, Math.max(shownUntil(shown), partsShownUntil)),
+    asOf,
+    matched,
+    waiting,
+  };
+}
+
+/** Restored as a whole, or cancelled: nothing more that is said of it counts. */
+export function isClosed(stored: Stored): boolean {
+  return (stored.restoredAt ?? stored.cancelledAt) !== null;
+}
+
+/** Holds the row until the transaction ends, so that revisions and their tasks stay in order. */
+export async function findForUpdate(
+  tx: Db,
+  id: string,
+): Promise<Stored | undefined> {
+  const [stored] = await tx
+    .select()
+    .from(interruptions)
+    .where(eq(interruptions.id, id))
+    .for('update');
+  return stored;
+}
+
+export async function requireForUpdate(tx: Db, id: string): Promise<Stored> {
+  const stored = await findForUpdate(tx, id);
+  if (stored) return stored;
+  throw new Refusal('NOT_FOUND', `There is no interruption "${id}".`);
+}
+
+export async function save(
+  tx: Db,
+  before: Stored | undefined,
+  draft: Draft,
+): Promise<Stored> {
+  const row = completeRow(draft);
+  if (!before) {
+    const [added] = await tx
+      .insert(interruptions)
+      .values(row)
+      .returning({ serial: interruptions.serial });
+    return { ...row, ...added! };
+  }
+  const { serial } = before;
+  await tx
+    .update(interruptions)
+    .set(row)
+    .where(eq(interruptions.serial, serial));
+  if (row.shownUntil !== before.shownUntil) {
+    await tx
+      .update(interruptionAreas)
+      .set({ shownUntil: row.shownUntil })
+      .where(
+        and(
+          eq(interruptionAreas.interruption, serial),
+          isNull(interruptionAreas.removedIn),
+        ),
+      );
+  }
+  return { ...row, serial };
+}
+
+export async function saveArea(
+  tx: Db,
+  stored: Stored,
+  { added, removed }: { added: string[]; removed: string[] },
+): Promise<void> {
+  const { serial, revision, lastPartRestoredAt } = stored;
+  if (added.length + removed.length === 0) return;
+  // A part that was restored and then dropped from the area still shows as restored.
+  const removedShownUntil =
+    lastPartRestoredAt === null ? 0 : lastPartRestoredAt + RESTORED_SHOWN_FOR;
+  await tx.execute(sql`
+    insert into interruption_areas as a (interruption, first_added_in, added_in, key, removed_in, shown_until)
+    select ${serial}::int, ${revision}::int, ${revision}::int, * from (
+      select unnest(${array(added, 'text')}), null::int, ${toIso(stored.shownUntil)}::timestamptz
+      union all
+      select unnest(${array(removed, 'text')}), ${revision}::int, ${toIso(removedShownUntil)}::timestamptz) given
+    on conflict (interruption, key) do update set
+      added_in = case when excluded.removed_in is null then excluded.added_in else a.added_in end,
+      removed_in = excluded.removed_in, shown_until = excluded.shown_until`);
+}
+
+export function replyFor(
+  stored: Stored,
+  changed: boolean,
+  unmatched: Unmatched = listUnmatched(),
+): InterruptionReply {
+  const { id, matched } = stored;
+  const waiting = isClosed(stored) ? 0 : stored.waiting;
+  const restored =
+    waiting === 0 && (stored.restoredAt ?? stored.lastPartRestoredAt) !== null;
+  const state =
+    stored.cancelledAt !== null ? 'cancelled' : restored ? 'restored' : 'open';
+  return { id, state, changed, matched, waiting, unmatched };
+}
