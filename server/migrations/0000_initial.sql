@@ -229,6 +229,78 @@ CREATE TABLE "services" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audience" (
+	"interruption" integer NOT NULL,
+	"user_id" integer NOT NULL,
+	"cohort" integer NOT NULL,
+	"service_number" text NOT NULL,
+	CONSTRAINT "audience_interruption_service_number_user_id_pk" PRIMARY KEY("interruption","service_number","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cohorts" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "cohorts_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"interruption" integer NOT NULL,
+	"joined_in" integer NOT NULL,
+	"joined_with_estimate" boolean NOT NULL,
+	"told" json NOT NULL,
+	CONSTRAINT "one_cohort" UNIQUE("interruption","joined_in","joined_with_estimate")
+);
+--> statement-breakpoint
+CREATE TABLE "fan_out_tasks" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "fan_out_tasks_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"lane" text NOT NULL,
+	"task" json NOT NULL,
+	"turn" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "general_notices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "interruption_areas" (
+	"interruption" integer NOT NULL,
+	"key" text NOT NULL,
+	"first_added_in" integer NOT NULL,
+	"added_in" integer NOT NULL,
+	"removed_in" integer,
+	"shown_until" timestamp with time zone NOT NULL,
+	CONSTRAINT "interruption_areas_interruption_key_pk" PRIMARY KEY("interruption","key")
+);
+--> statement-breakpoint
+CREATE TABLE "interruptions" (
+	"serial" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "interruptions_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"shown" json NOT NULL,
+	"timeline" json NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone,
+	"restored_at" timestamp with time zone,
+	"cancelled_at" timestamp with time zone,
+	"last_part_restored_at" timestamp with time zone,
+	"shown_until" timestamp with time zone NOT NULL,
+	"as_of" timestamp with time zone NOT NULL,
+	"matched" integer NOT NULL,
+	"waiting" integer NOT NULL,
+	CONSTRAINT "interruptions_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "restored_parts" (
+	"interruption" integer NOT NULL,
+	"key" text NOT NULL,
+	"revision" integer NOT NULL,
+	"restored_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "restored_parts_interruption_key_revision_pk" PRIMARY KEY("interruption","key","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "service_tallies" (
+	"commune_key" text NOT NULL,
+	"feeder" text NOT NULL,
+	"services" integer NOT NULL,
+	CONSTRAINT "service_tallies_commune_key_feeder_pk" PRIMARY KEY("commune_key","feeder")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_service_number_services_service_number_fk" FOREIGN KEY ("service_number") REFERENCES "public"."services"("service_number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -260,5 +332,9 @@ CREATE UNIQUE INDEX "one_open_outage" ON "reports" USING btree ("service_number"
 CREATE INDEX "reports_user_id_created_at_ticket_index" ON "reports" USING btree ("user_id","created_at","ticket");--> statement-breakpoint
 CREATE INDEX "reports_position_index" ON "reports" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "links_service_number_user_id_index" ON "links" USING btree ("service_number","user_id");--> statement-breakpoint
-CREATE INDEX "services_commune_key_index" ON "services" USING btree ("commune_key");--> statement-breakpoint
-CREATE INDEX "services_feeder_index" ON "services" USING btree ("feeder");
+CREATE INDEX "services_commune_key_service_number_index" ON "services" USING btree ("commune_key","service_number");--> statement-breakpoint
+CREATE INDEX "services_feeder_service_number_index" ON "services" USING btree ("feeder","service_number");--> statement-breakpoint
+CREATE INDEX "fan_out_tasks_lane_id_index" ON "fan_out_tasks" USING btree ("lane","id");--> statement-breakpoint
+CREATE INDEX "fan_out_tasks_turn_id_index" ON "fan_out_tasks" USING btree ("turn","id");--> statement-breakpoint
+CREATE INDEX "interruption_areas_key_shown_until_index" ON "interruption_areas" USING btree ("key","shown_until");--> statement-breakpoint
+CREATE INDEX "service_tallies_feeder_index" ON "service_tallies" USING btree ("feeder");
