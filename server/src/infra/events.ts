@@ -27,8 +27,6 @@ export interface Events {
   holderChanged: (LinkFacts & { address: string })[];
   /** The user's row has just been deleted. Emit it last in the transaction. */
   accountDeleted: { userId: number };
-  /** These links have just ended, because their services have a new holder. */
-  holderChanged: LinkFacts[];
   /** These services were just imported, or given another commune or feeder. */
   servicesMoved: ServiceMove[];
   /** Power is back, in all of the interruption's area or in a part. */
