@@ -4,12 +4,14 @@ import type { Area } from './infra/area';
 import { notifications } from './notifications/area';
 import { offices } from './offices/area';
 import { operations } from './operations/area';
+import { payments } from './payments/area';
 import { services } from './services/area';
 import { supply } from './supply/area';
 
 export const AREAS: Area[] = [
   accounts,
   services,
+  payments,
   billing,
   supply,
   notifications,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { date, instant, pesos, recordId, text } from '../core/fields';
+import { pageQuery } from '../core/lists';
 import { PAYMENT_STATES, REJECTIONS } from './states';
 
 export const MAX_BILLS_PER_PAYMENT = 500;
@@ -8,6 +9,14 @@ export const paymentRequest = z.object({
   billIds: z.array(recordId).min(1).max(MAX_BILLS_PER_PAYMENT),
 });
 export type PaymentRequest = z.infer<typeof paymentRequest>;
+
+export const paymentsQuery = pageQuery.extend({
+  settled: z
+    .stringbool()
+    .default(false)
+    .describe('Only money that arrived: paid, or since reversed'),
+});
+export type PaymentsQuery = z.infer<typeof paymentsQuery>;
 
 /** What a card payment charges for one bill. Earlier debt has no period. */
 const paymentItem = z.object({

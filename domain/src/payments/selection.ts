@@ -1,3 +1,4 @@
+import { sum } from '../core/numbers';
 import type { Payable } from './schemas';
 
 /**
@@ -24,4 +25,22 @@ export function choosePayables(
   return payables.filter(
     payable => payable === held || chosenIds.includes(payable.id),
   );
+}
+
+export function totalOf(payables: readonly Payable[]): number {
+  return sum(payables.map(payable => payable.amountClp));
+}
+
+/**
+ * The held payable, if these ids leave it out. Earlier debt is printed on the oldest bill,
+ * so naming that bill takes the debt along.
+ */
+export function skippedPayable(
+  payables: readonly Payable[],
+  chosenIds: readonly string[],
+): Payable | undefined {
+  const held = heldPayable(payables, chosenIds);
+  const carrier = held?.period === null ? payables[1] : undefined;
+  const named = chosenIds.some(id => id === held?.id || id === carrier?.id);
+  return named ? undefined : held;
 }

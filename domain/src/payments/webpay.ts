@@ -1,6 +1,8 @@
 // What Webpay Plus's messages mean for a payment.
 import type { GatewayReport, GatewayReturn } from './schemas';
 
+export const RETURN_PATH = '/pay/return';
+
 /** Where the server sends the browser once the gateway is done with it, whatever the result. */
 export const DONE_PATH = '/pay/done';
 

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
 import { array, type Db, rows } from '../infra/database/sql';
 import type { Reject } from '../infra/imports';
+import { matchCardPayments } from '../payments/match';
 import { balanceBooks, lockBooks } from './books';
 import {
   admit,
@@ -65,8 +66,20 @@ async function storePayments(
     records.map(payment => payment.serviceNumber),
   );
   const stored = byId(await findStored(tx, records));
-  const admitted = admit(records, zones, stored, reject);
-  const written = await upsertPayments(tx, admitted, context.now());
+  const now = context.now();
+  const { outside, ours } = await matchCardPayments(
+    tx,
+    admit(records, zones, stored, reject),
+    now,
+    reject,
+  );
+  // One that was first imported without its order has been credited twice until now.
+  const doubled = ours.filter(({ id }) => stored.has(id));
+  const admitted = [
+    ...outside,
+    ...doubled.map(payment => ({ ...payment, amountClp: 0 })),
+  ];
+  const written = await upsertPayments(tx, admitted, now);
   requireWritten(admitted, stored, byId(written));
   await balanceBooks(
     tx,

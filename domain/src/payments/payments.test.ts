@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { choosePayables, heldPayable, skippedPayable } from './selection';
+import {
+  nextPhase,
+  PAYMENT_WINDOW,
+  type PaymentEvent,
+  type Phase,
+  type Progress,
+  REJECTIONS,
+  stateOf,
+} from './states';
+
+const payablesOf = (...overdue: boolean[]) =>
+  overdue.map((late, index) => ({
+    id: 'abcd'.charAt(index),
+    period: '2026-01',
+    amountClp: 1000,
+    dueDate: '2026-02-20',
+    overdue: late,
+  }));
+
+test('the oldest overdue bill is held only while a newer one is chosen', () => {
+  const payables = payablesOf(true, true, false);
+  expect(heldPayable(payables, ['a', 'c'])?.id).toBe('a');
+  expect(heldPayable(payables, ['a'])).toBeUndefined();
+  expect(skippedPayable(payables, ['b'])?.id).toBe('a');
+  expect(choosePayables(payables, ['c']).map(({ id }) => id)).toEqual([
+    'a',
+    'c',
+  ]);
+  expect(heldPayable(payablesOf(false, false), ['b'])).toBeUndefined();
+});
+
+test('no run of events commits twice or late, credits twice, or undoes paid but by a reversal', () => {
+  const event = fc.constantFrom<PaymentEvent>(
+    'opened',
+    'returned',
+    'charged',
+    'timedOut',
+    'lapsed',
+    ...REJECTIONS,
+  );
+  const history = fc.array(fc.tuple(event, fc.nat(2 * PAYMENT_WINDOW)));
+  const holds = fc.property(history, events => {
+    const payment: Progress = {
+      state: 'created',
+      createdAt: 0,
+      commitSentAt: null,
+      reversedAt: null,
+    };
+    const phases: Phase[] = [];
+    for (const [happened, now] of events) {
+      const phase = nextPhase(payment, happened, now);
+      if (!phase) continue;
+      if (payment.state === 'paid') expect(happened).toBe('reversed');
+      if (phase === 'confirming') {
+        expect(now).toBeLessThan(PAYMENT_WINDOW);
+        expect(['created', 'pending']).toContain(payment.state);
+        payment.commitSentAt = now;
+      }
+      if (phase === 'reversed') payment.reversedAt = now;
+      payment.state = stateOf(phase);
+      phases.push(phase);
+    }
+    expect(new Set(phases).size).toBe(phases.length);
+  });
+  fc.assert(holds, { seed: 5, numRuns: 2000 });
+});

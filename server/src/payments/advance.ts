@@ -1,0 +1,77 @@
+// The one place where a card payment changes state, together with the books.
+import {
+  isUnfinished,
+  nextPhase,
+  type PaymentEvent,
+  REJECTIONS,
+  stateOf,
+} from '@electricity-bill/domain/payments/states';
+import { eq } from 'drizzle-orm';
+import { lockBooks, recordCardPayment, recordReversal } from '../billing/books';
+import type { Context } from '../infra/context';
+import type { Db } from '../infra/database/sql';
+import { nextPosition } from '../infra/feed';
+import { CARD_METHOD } from './present';
+import { type CardPayment, cardPayments } from './tables';
+
+export interface Happening {
+  event: PaymentEvent;
+  authCode?: string | null;
+  /** When the money moved, if that was not just now. */
+  paidAt?: number;
+}
+
+/**
+ * Gives the changed payment, or nothing if the event does not apply to it. `payment` must
+ * have been read after its service's books were locked in `tx`.
+ */
+export async function advanceLocked(
+  tx: Db,
+  payment: CardPayment,
+  now: number,
+  { event, authCode, paidAt = now }: Happening,
+): Promise<CardPayment | undefined> {
+  const phase = nextPhase(payment, event, now);
+  if (!phase) return undefined;
+  const state = stateOf(phase);
+  const [changed] = await tx
+    .update(cardPayments)
+    .set({
+      state,
+      rejection: REJECTIONS.find(rejection => rejection === event) ?? null,
+      position: nextPosition,
+      ...(authCode && { authCode }),
+      ...(phase === 'confirming' && { commitSentAt: now }),
+      ...(phase === 'reversed'
+        ? { reversedAt: now }
+        : !isUnfinished(state) && { settledAt: paidAt }),
+    })
+    .where(eq(cardPayments.id, payment.id))
+    .returning();
+
+  const { id, serviceNumber, amountClp, billIds } = payment;
+  if (phase === 'paid') {
+    const receipt = { id, serviceNumber, amountClp, billIds, paidAt };
+    await recordCardPayment(tx, { ...receipt, method: CARD_METHOD });
+  }
+  if (phase === 'reversed')
+    await recordReversal(tx, { id, source: 'card' }, now);
+  return changed;
+}
+
+/** Applies the event to the payment as it stands now. Of two callers at once, one gets `changed`. */
+export function advance(
+  context: Context,
+  { id, serviceNumber }: CardPayment,
+  happening: Happening,
+): Promise<{ payment: CardPayment; changed: boolean }> {
+  return context.db.transaction(async tx => {
+    await lockBooks(tx, [serviceNumber]);
+    const [current] = await tx
+      .select()
+      .from(cardPayments)
+      .where(eq(cardPayments.id, id));
+    const after = await advanceLocked(tx, current!, context.now(), happening);
+    return { payment: after ?? current!, changed: after !== undefined };
+  });
+}

@@ -1,0 +1,148 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { earlierDebtId } from '@electricity-bill/domain/books/facts';
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import type { Payable } from '@electricity-bill/domain/payments/schemas';
+import {
+  choosePayables,
+  skippedPayable,
+  totalOf,
+} from '@electricity-bill/domain/payments/selection';
+import { isUnfinished } from '@electricity-bill/domain/payments/states';
+import { RETURN_PATH } from '@electricity-bill/domain/payments/webpay';
+import { and, eq, sql } from 'drizzle-orm';
+import { listPayables, lockBooks } from '../billing/books';
+import { bills } from '../billing/tables';
+import type { Context } from '../infra/context';
+import { array, type Db } from '../infra/database/sql';
+import { nextPosition } from '../infra/feed';
+import { links, services } from '../services/tables';
+import { findUnfinished } from './find';
+import { startTransaction } from './gateway';
+import { reconcileIfDue } from './resolve';
+import { type CardPayment, cardPayments } from './tables';
+
+/** Short enough to read to the call centre, and with no letters that look alike. */
+function newOrder(): string {
+  const signs = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+  return Array.from({ length: 14 }, () => signs[randomInt(signs.length)]).join(
+    '',
+  );
+}
+
+/** The one service of the user's to which all these bills belong. */
+async function serviceOfBills(
+  db: Db,
+  userId: number,
+  billIds: string[],
+): Promise<Pick<CardPayment, 'serviceNumber' | 'company'>> {
+  const { serviceNumber, company } = services;
+  const own = await db
+    .select({ serviceNumber, company, billId: bills.id })
+    .from(links)
+    .innerJoin(services, eq(serviceNumber, links.serviceNumber))
+    .leftJoin(
+      bills,
+      and(
+        eq(bills.serviceNumber, serviceNumber),
+        sql`${bills.id} = any(${array(billIds, 'text')})`,
+      ),
+    )
+    .where(eq(links.userId, userId));
+  const [first, ...others] = billIds.map(id => {
+    const found = own.find(
+      row => row.billId === id || earlierDebtId(row.serviceNumber) === id,
+    );
+    if (!found) throw new Refusal('NOT_FOUND', 'You have no such bill.');
+    return { serviceNumber: found.serviceNumber, company: found.company };
+  });
+  if (others.some(other => other.serviceNumber !== first!.serviceNumber))
+    throw new Refusal('INVALID_INPUT', 'billIds: must be of one service');
+  return first!;
+}
+
+function locked(): Refusal {
+  return new Refusal(
+    'BILL_LOCKED',
+    'This service has a payment under way. Finish or abandon that one first.',
+  );
+}
+
+/** What paying these bills would cover now. */
+async function quote(
+  db: Db,
+  serviceNumber: string,
+  billIds: string[],
+  now: number,
+): Promise<Payable[]> {
+  const payables = await listPayables(db, serviceNumber, now);
+  const paid = billIds.find(id => !payables.some(open => open.id === id));
+  if (paid) {
+    throw new Refusal('BILL_LOCKED', 'Nothing is left to pay of that bill.', {
+      billId: paid,
+    });
+  }
+  const skipped = skippedPayable(payables, billIds);
+  if (skipped) {
+    throw new Refusal(
+      'OLDEST_BILL_FIRST',
+      'The oldest overdue bill must be paid before newer ones, or with them.',
+      { billId: skipped.id },
+    );
+  }
+  return choosePayables(payables, billIds);
+}
+
+/**
+ * The gateway is asked before anything is stored: a failure in between leaves only a
+ * transaction whose token nobody has, and so locks nothing and can charge nothing.
+ */
+export async function createPayment(
+  context: Context,
+  userId: number,
+  billIds: string[],
+): Promise<CardPayment> {
+  const { db, settings } = context;
+  const service = await serviceOfBills(db, userId, billIds);
+  const { serviceNumber } = service;
+  const earlier = await findUnfinished(db, serviceNumber);
+  if (earlier && isUnfinished((await reconcileIfDue(context, earlier)).state))
+    throw locked();
+
+  const createdAt = context.now();
+  const order = {
+    ...service,
+    buyOrder: newOrder(),
+    sessionId: randomBytes(24).toString('hex'),
+    amountClp: totalOf(await quote(db, serviceNumber, billIds, createdAt)),
+  };
+  const returnUrl = settings.PUBLIC_URL + RETURN_PATH;
+  const started = await startTransaction(context, order, returnUrl);
+
+  const payment = await db.transaction(async tx => {
+    await lockBooks(tx, [serviceNumber]);
+    const covered = await quote(tx, serviceNumber, billIds, createdAt);
+    if (totalOf(covered) !== order.amountClp) return undefined;
+    const [inserted] = await tx
+      .insert(cardPayments)
+      .values({
+        ...order,
+        ...started,
+        userId,
+        billIds: covered.map(({ id }) => id),
+        items: covered.map(({ id, period, amountClp }) => ({
+          id,
+          period,
+          amountClp,
+        })),
+        state: 'created',
+        createdAt,
+        position: nextPosition,
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!inserted) throw locked();
+    return inserted;
+  });
+  // The books changed while the gateway was answering.
+  return payment ?? createPayment(context, userId, billIds);
+}

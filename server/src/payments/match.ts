@@ -1,0 +1,74 @@
+import type { PaymentRecord } from '@electricity-bill/domain/billing/records';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import { sql } from 'drizzle-orm';
+import { array, type Db } from '../infra/database/sql';
+import type { Reject } from '../infra/imports';
+import { advanceLocked } from './advance';
+import { type CardPayment, cardPayments } from './tables';
+
+/** Gives a way to find the card payment that a record is, by its order or by an earlier match. */
+async function findOurs(
+  tx: Db,
+  records: PaymentRecord[],
+): Promise<(record: PaymentRecord) => CardPayment | undefined> {
+  const orders = records.flatMap(record => record.order ?? []);
+  const ids = records.map(record => record.id);
+  const found = await tx
+    .select()
+    .from(cardPayments)
+    .where(
+      sql`buy_order = any(${array(orders, 'text')}) or imported_id = any(${array(ids, 'text')})`,
+    );
+  const byOrder = new Map(found.map(payment => [payment.buyOrder, payment]));
+  const byId = new Map(found.map(payment => [payment.importedId, payment]));
+  return ({ id, order = '' }) => byId.get(id) ?? byOrder.get(order);
+}
+
+/**
+ * Sorts imported payments into `outside` ones and those that are `ours`, made by card in the
+ * app. One of ours that we had not seen paid becomes paid. Lock the records' books first.
+ */
+export async function matchCardPayments(
+  tx: Db,
+  records: PaymentRecord[],
+  now: number,
+  reject: Reject<PaymentRecord>,
+): Promise<{ outside: PaymentRecord[]; ours: PaymentRecord[] }> {
+  const cardPaymentOf = await findOurs(tx, records);
+  const outside: PaymentRecord[] = [];
+  const matches = new Map<CardPayment, PaymentRecord>();
+  const ours: PaymentRecord[] = [];
+  for (const record of records) {
+    const payment = cardPaymentOf(record);
+    if (!payment) {
+      outside.push(record);
+    } else if (
+      payment.serviceNumber === record.serviceNumber &&
+      payment.amountClp === record.amountClp
+    ) {
+      matches.set(payment, record);
+      ours.push(record);
+    } else {
+      const { buyOrder, amountClp, serviceNumber } = payment;
+      reject(
+        record,
+        'ID_CONFLICT',
+        `order: ${buyOrder} is a card payment of ${formatPesos(amountClp)} for ${serviceNumber}`,
+      );
+    }
+  }
+
+  for (const [payment, record] of matches) {
+    const paidAt = Date.parse(record.paidAt);
+    await advanceLocked(tx, payment, now, { event: 'charged', paidAt });
+  }
+  const named = [...matches].map(([{ id }, record]) => ({
+    id,
+    importedId: record.id,
+  }));
+  await tx.execute(sql`
+    update card_payments set imported_id = named."importedId"
+    from json_to_recordset(${JSON.stringify(named)}::text::json) as named (id uuid, "importedId" text)
+    where card_payments.id = named.id and imported_id is null`);
+  return { outside, ours };
+}

@@ -1,0 +1,33 @@
+import type { Payment } from '@electricity-bill/domain/payments/schemas';
+import { lockBooks, recordReversal } from '../billing/books';
+import type { Context } from '../infra/context';
+import { advance } from './advance';
+import { isCardPayment, requirePayment } from './find';
+import { presentOutsidePayment, presentToBackoffice } from './present';
+import { reconcileIfDue } from './resolve';
+
+/**
+ * Records that the money went back, once. An unfinished payment has none to give back:
+ * it is released, which is the way out when the gateway never says how a commit ended.
+ */
+export async function reversePayment(
+  context: Context,
+  id: string,
+): Promise<Payment> {
+  const { db } = context;
+  const found = await requirePayment(db, id);
+  if (isCardPayment(found)) {
+    await reconcileIfDue(context, found);
+    await advance(context, found, { event: 'released' });
+    await advance(context, found, { event: 'reversed' });
+  } else {
+    await db.transaction(async tx => {
+      await lockBooks(tx, [found.serviceNumber]);
+      await recordReversal(tx, found, context.now());
+    });
+  }
+  const after = await requirePayment(db, id);
+  return isCardPayment(after)
+    ? presentToBackoffice(after)
+    : presentOutsidePayment(after);
+}
