@@ -1,6 +1,7 @@
 // The demo panel. It belongs to the sandbox, and reaches the app only through the server.
 import { clockSection } from './clock.js';
 import { faultsSection } from './faults.js';
+import { gatewaySection } from './gateway.js';
 import { mailSection } from './mail.js';
 import { element } from './parts.js';
 import { servicesSection } from './services.js';
@@ -11,6 +12,7 @@ const SECTIONS = [
   // Supply
 
   // Payments
+  gatewaySection,
 
   // Reports
 

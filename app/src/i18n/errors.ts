@@ -23,6 +23,7 @@ const errorStrings = defineStrings<FailureCode>('errors', {
     TOO_LARGE: 'El archivo es demasiado grande.',
     ID_MISMATCH: 'El RUT no coincide con el del titular del servicio.',
     OLDEST_BILL_FIRST: 'Primero debes pagar la boleta más antigua.',
+    CARDS_NOT_ACCEPTED: 'Esta empresa no recibe pagos con tarjeta en la app.',
     NOTICE_TOO_SHORT: 'El aviso no tiene la anticipación necesaria.',
     RATE_LIMITED:
       'Demasiados intentos. Espera un rato antes de volver a probar.',
@@ -47,6 +48,7 @@ const errorStrings = defineStrings<FailureCode>('errors', {
     TOO_LARGE: 'The file is too large.',
     ID_MISMATCH: 'The ID does not match the service holder’s.',
     OLDEST_BILL_FIRST: 'The oldest bill must be paid first.',
+    CARDS_NOT_ACCEPTED: 'This company does not take card payments in the app.',
     NOTICE_TOO_SHORT: 'The notice is too short.',
     RATE_LIMITED: 'Too many attempts. Wait a while before trying again.',
     INTERNAL: 'Something failed on our side. Please try again.',

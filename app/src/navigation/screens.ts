@@ -56,6 +56,8 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   // Notifications
 
   // Payments
+  Pay: screen('pay', () => import('../screens/pay/Pay')),
+  PayResult: screen('pay-result', () => import('../screens/pay/PayResult')),
 
   // Reports and contact
 };

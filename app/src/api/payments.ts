@@ -1,0 +1,95 @@
+import { SECOND } from '@electricity-bill/domain/core/time';
+import type {
+  Payables,
+  Payment,
+} from '@electricity-bill/domain/payments/schemas';
+import { isUnfinished } from '@electricity-bill/domain/payments/states';
+import {
+  skipToken,
+  type QueryState,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { queryClient } from './cache';
+import { api } from './client';
+import { isTemporary } from './errors';
+import { refreshServices, serviceKey } from './services';
+
+const POLL = 2 * SECOND;
+
+function pollWhile<Data>(
+  unsettled: (data: Data) => boolean,
+): (query: { state: QueryState<Data> }) => number | false {
+  return ({ state: { data, error } }) =>
+    (error ? isTemporary(error) : data !== undefined && unsettled(data)) &&
+    POLL;
+}
+
+export function payablesQuery(
+  serviceNumber: string,
+): UseQueryOptions<Payables> {
+  return {
+    queryKey: serviceKey(serviceNumber, 'payables'),
+    queryFn: () => api.get<Payables>(`/services/${serviceNumber}/payables`),
+    refetchInterval: pollWhile(({ unfinished }) => unfinished !== undefined),
+  };
+}
+
+function paymentPath(id: string): string {
+  return `/payments/${encodeURIComponent(id)}`;
+}
+
+/** The only source of a payment's result. It asks again until there is one. */
+export function paymentQuery(id: string): UseQueryOptions<Payment> {
+  const queryKey = ['payment', id];
+  return {
+    queryKey,
+    meta: { stored: false },
+    refetchInterval: pollWhile(({ state }) => isUnfinished(state)),
+    async queryFn() {
+      const payment = await api.get<Payment>(paymentPath(id));
+      const before = queryClient.getQueryData<Payment>(queryKey);
+      if (!isUnfinished(payment.state) && payment.state !== before?.state) {
+        refreshServices();
+        queryClient.invalidateQueries({
+          queryKey: serviceKey(payment.serviceNumber),
+        });
+      }
+      return payment;
+    },
+  };
+}
+
+/**
+ * The id of the payment whose result the customer has yet to see. It is kept in the stored
+ * cache, so that Home can pick it up after the app was killed.
+ */
+export function awaitedPaymentQuery(
+  serviceNumber: string,
+): UseQueryOptions<string | null> {
+  return {
+    queryKey: serviceKey(serviceNumber, 'awaitedPayment'),
+    queryFn: skipToken,
+  };
+}
+
+export function awaitResult({ serviceNumber, id }: Payment): void {
+  queryClient.setQueryData(awaitedPaymentQuery(serviceNumber).queryKey, id);
+}
+
+export function markResultSeen({ serviceNumber, id }: Payment): void {
+  queryClient.setQueryData<string | null>(
+    awaitedPaymentQuery(serviceNumber).queryKey,
+    awaited => (awaited === id ? null : undefined),
+  );
+}
+
+export async function createPayment(billIds: string[]): Promise<Payment> {
+  const payment = await api.post<Payment>('/payments', { billIds });
+  awaitResult(payment);
+  return payment;
+}
+
+export async function abandonPayment(id: string): Promise<void> {
+  await api.post(`${paymentPath(id)}/abandonment`, {});
+  await queryClient.invalidateQueries({ queryKey: paymentQuery(id).queryKey });
+}

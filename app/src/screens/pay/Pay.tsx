@@ -1,0 +1,142 @@
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import type {
+  Payable,
+  Payment,
+} from '@electricity-bill/domain/payments/schemas';
+import {
+  choosePayables,
+  totalOf,
+} from '@electricity-bill/domain/payments/selection';
+import { serviceName } from '@electricity-bill/domain/services/name';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { createPayment, payablesQuery } from '../../api/payments';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { EmptyState } from '../../components/states';
+import { Text } from '../../components/Text';
+import { useOnline } from '../../hooks/useOnline';
+import { useService } from '../../hooks/useServices';
+import { errorMessage } from '../../i18n/errors';
+import { payStrings } from '../../i18n/pay';
+import { useStrings } from '../../i18n/strings';
+import { openTab } from '../../navigation/navigate';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  releaseGatewayPage,
+  reserveGatewayPage,
+} from '../../platform/GatewayPage';
+import { BillPicker } from './BillPicker';
+import { startVisit } from './gatewayVisit';
+
+/** Everything that is owed, or only the bill that the customer came from. */
+function preselect(payables: Payable[], billId?: string): string[] {
+  const ids = payables.map(({ id }) => id);
+  return billId && ids.includes(billId) ? [billId] : ids;
+}
+
+export default function Pay({ route }: ScreenProps<'Pay'>): ReactNode {
+  const { serviceNumber, billId } = route.params;
+  const t = useStrings(payStrings);
+  const navigation = useNavigation();
+  const service = useService(serviceNumber);
+  const online = useOnline();
+  const query = useQuery(payablesQuery(serviceNumber));
+  const [ticked, setTicked] = useState<string[]>();
+  const { items = [], unfinished } = query.data ?? {};
+  const chosen = choosePayables(items, ticked ?? preselect(items, billId));
+
+  function showResult({ id }: Payment): void {
+    navigation.dispatch(StackActions.replace('PayResult', { paymentId: id }));
+  }
+
+  const creation = useMutation({
+    mutationFn: createPayment,
+    onSuccess(payment) {
+      if (!navigation.isFocused()) return releaseGatewayPage();
+      startVisit(payment.id);
+      showResult(payment);
+    },
+    onError() {
+      releaseGatewayPage();
+      query.refetch();
+    },
+  });
+
+  function pay(): void {
+    reserveGatewayPage();
+    creation.mutate(chosen.map(({ id }) => id));
+  }
+
+  const failure = query.error ?? creation.error;
+  const problem = online ? failure && errorMessage(failure) : t('offline');
+  const footer = unfinished ? (
+    <Button label={t('seePayment')} onPress={() => showResult(unfinished)} />
+  ) : (
+    items.length > 0 && (
+      <>
+        {problem && <Banner tone="danger" message={problem} />}
+        <Button
+          label={
+            chosen.length > 0
+              ? t('pay', { amount: formatPesos(totalOf(chosen)) })
+              : t('chooseOne')
+          }
+          busy={creation.isPending}
+          disabled={!online || query.isError || chosen.length === 0}
+          onPress={pay}
+        />
+      </>
+    )
+  );
+
+  function content(): ReactNode {
+    if (unfinished) {
+      const whose = unfinished.gatewayUrl ? 'ownUnfinished' : 'otherUnfinished';
+      return (
+        <Banner
+          tone="warning"
+          icon="clock-outline"
+          message={t(whose, { amount: formatPesos(unfinished.amountClp) })}
+        />
+      );
+    }
+    if (items.length === 0) {
+      return (
+        <EmptyState
+          icon="check"
+          tone="good"
+          title={t('nothingTitle')}
+          message={t('nothingMessage')}
+          action={{ label: t('home'), onPress: () => openTab('Home') }}
+        />
+      );
+    }
+    return (
+      <>
+        <BillPicker payables={items} chosen={chosen} onChange={setTicked} />
+        <Text variant="small" colour="secondary">
+          {t('cardNote')}
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <Page
+      title={t('title')}
+      subtitle={service && serviceName(service)}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      {!online && !query.data ? (
+        <Banner tone="danger" message={t('offline')} />
+      ) : (
+        <Loaded query={query}>{content}</Loaded>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { DEFAULT_TIME_ZONE } from '@electricity-bill/domain/core/time';
+import { isUnfinished } from '@electricity-bill/domain/payments/states';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { markResultSeen, paymentQuery } from '../../api/payments';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useService } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { GatewayPage, releaseGatewayPage } from '../../platform/GatewayPage';
+import { endVisit, useGatewayVisit } from './gatewayVisit';
+import { Outcome } from './Outcome';
+import { Receipt } from './Receipt';
+import { ResultActions } from './ResultActions';
+
+export default function PayResult({
+  route,
+}: ScreenProps<'PayResult'>): ReactNode {
+  const { paymentId } = route.params;
+  const query = useQuery(paymentQuery(paymentId));
+  const { data: payment, refetch } = query;
+  const service = useService(payment?.serviceNumber);
+  const timeZone = service?.timeZone ?? DEFAULT_TIME_ZONE;
+  const atGateway = useGatewayVisit().paymentId === paymentId;
+  const finished = payment !== undefined && !isUnfinished(payment.state);
+
+  useEffect(() => {
+    if (finished) markResultSeen(payment);
+  }, [finished, payment]);
+
+  // The gateway's page has just closed, so the result is probably in.
+  useEffect(() => {
+    if (!atGateway) refetch();
+  }, [atGateway, refetch]);
+
+  useEffect(
+    () => () => {
+      endVisit();
+      releaseGatewayPage();
+    },
+    [],
+  );
+
+  return (
+    <Page
+      onRefresh={refetch}
+      footer={
+        payment && <ResultActions payment={payment} atGateway={atGateway} />
+      }
+    >
+      <Loaded query={query}>
+        {loaded => (
+          <>
+            <Outcome
+              payment={loaded}
+              atGateway={atGateway}
+              timeZone={timeZone}
+            />
+            {query.isError && <LastUpdated query={query} timeZone={timeZone} />}
+            <Receipt payment={loaded} timeZone={timeZone} />
+          </>
+        )}
+      </Loaded>
+      {atGateway && !finished && payment?.gatewayUrl && (
+        <GatewayPage url={payment.gatewayUrl} onClose={endVisit} />
+      )}
+    </Page>
+  );
+}

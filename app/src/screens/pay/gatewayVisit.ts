@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+import { showToast } from '../../components/overlays';
+import { payStrings } from '../../i18n/pay';
+
+/** Whose gateway page is open. It is no route param, since a link or a reload must not open one. */
+export const useGatewayVisit = create<{ paymentId?: string }>(() => ({}));
+
+export function startVisit(paymentId: string): void {
+  useGatewayVisit.setState({ paymentId });
+}
+
+export function endVisit(problem?: 'pageFailed' | 'windowBlocked'): void {
+  useGatewayVisit.setState({ paymentId: undefined });
+  if (problem) showToast(payStrings.t(problem), 'warning');
+}

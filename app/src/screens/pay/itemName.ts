@@ -1,0 +1,13 @@
+import {
+  capitalise,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
+import type { Language } from '@electricity-bill/domain/core/text';
+import type { PaymentItem } from '@electricity-bill/domain/payments/schemas';
+import { payStrings } from '../../i18n/pay';
+
+export function itemName({ period }: PaymentItem, language: Language): string {
+  return period
+    ? capitalise(formatPeriod(period, language))
+    : payStrings.t('earlierDebt');
+}
