@@ -146,7 +146,7 @@ describe('bad rows', () => {
         /^line 6: "c": amountClp: is \$9, but the lines add up to \$8/,
         /^line 7: has 10 cells, but the header has 9/,
         /^line 9: id: is empty/,
-        /^line 10: id: "1,23457E\+11" has lost digits/,
+        /^line 10: id: "1,23457E\+11" may have lost digits/,
       ].map(pattern => expect.stringMatching(pattern)),
     );
   });

@@ -50,6 +50,8 @@ export async function importFile(
   } catch (error) {
     stop(error as Error);
   }
+  if (!hasStopped && progress.accepted + progress.refused === 0)
+    progress.note('The file holds no records.');
   progress.clear();
   const isComplete = !hasStopped && progress.refused === 0;
   const advice = ` ${hasStopped ? 'Stopped early. ' : ''}Fix the cause and run it again: what is already in stays as it is.`;

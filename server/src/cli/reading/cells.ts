@@ -1,4 +1,10 @@
-import { orderShownBy, readDate, readInstant, readMonth } from './dates';
+import {
+  type DateHabits,
+  orderShownBy,
+  readDate,
+  readInstant,
+  readMonth,
+} from './dates';
 import type { Field } from './layout';
 import { plainName } from './names';
 import { markShownBy, readNumber } from './numbers';
@@ -12,9 +18,14 @@ import { UNDECODED, UNDECODED_PROBLEM } from './text';
 
 const NO_VALUE = /^(?:null|\\N|#?n\/a|s\/i|[-–—])$/i;
 const SHORTENED_BY_SPREADSHEET = /^\d[.,]\d+E\+\d+$/;
+const CONTROL = /(?!\s)\p{Cc}/u;
 
 /** Midday falls on the same date in every zone of Chile. */
 const MIDDAY = '12:00';
+
+/** After this many cells have shown a decimal mark, reading each number twice is not worth it. */
+const ENOUGH_PROOFS = 20_000;
+const MAX_KNOWN_DATES = 10_000;
 
 const FLAGS = new Map([
   ...['true', 'verdadero', 'yes', 'si', 'x', '1'].map(w => [w, true] as const),
@@ -52,11 +63,8 @@ function readFlag(cell: string): boolean {
 
 function readWords(cell: string): string {
   if (cell.includes(UNDECODED)) throw new Unreadable(UNDECODED_PROBLEM);
-  if (SHORTENED_BY_SPREADSHEET.test(cell)) {
-    throw new Unreadable(
-      'has lost digits to a spreadsheet. Format the column as text and export it again',
-    );
-  }
+  if (CONTROL.test(cell))
+    throw new Unreadable('has a control character. Retype it');
   return cell.replace(/\s+/g, ' ').normalize();
 }
 
@@ -64,7 +72,10 @@ function readWords(cell: string): string {
 export class CellReader {
   private readonly options: ReadOptions;
   private readonly marks = new Set<DecimalMark | undefined>();
+  private proofs = 0;
   private dayFirstLead = 0;
+  /** A million bills share a few hundred dates. */
+  private readonly knownDates = new Map<string, string>();
 
   constructor(options: ReadOptions) {
     this.options = options;
@@ -72,11 +83,16 @@ export class CellReader {
 
   observe(cell: string, { type }: Field): void {
     if (type === 'whole' || type === 'decimal') {
+      if (this.proofs >= ENOUGH_PROOFS) return;
       const mark = markShownBy(cell, type);
-      if (mark) this.marks.add(mark);
+      if (!mark) return;
+      this.marks.add(mark);
+      this.proofs++;
     } else if (type === 'date' || type.startsWith('instant')) {
       const order = orderShownBy(cell);
+      const before = this.shownOrder;
       if (order) this.dayFirstLead += order === 'dmy' ? 1 : -1;
+      if (this.shownOrder !== before) this.knownDates.clear();
     }
   }
 
@@ -96,6 +112,11 @@ export class CellReader {
     // Exports write ="00123" to keep a spreadsheet from dropping the zeros.
     const cell = written.startsWith('="') ? written.slice(2, -1) : written;
     if (cell === '' || (!required && NO_VALUE.test(cell))) return undefined;
+    if (SHORTENED_BY_SPREADSHEET.test(cell)) {
+      throw new Unreadable(
+        'may have lost digits to a spreadsheet. Format the column as text and export it again',
+      );
+    }
     switch (type) {
       case 'text':
         return readWords(cell);
@@ -112,11 +133,28 @@ export class CellReader {
           .split(/[,;|\r\n]/)
           .map(item => readWords(item.trim()))
           .filter(Boolean);
+      case 'date':
+        return this.dateOf(cell);
+      case 'month':
+        return readMonth(cell, this.habits);
+      case 'instant':
+        return readInstant(cell, this.habits);
+      case 'instantOrDate':
+        return readInstant(cell, this.habits, MIDDAY);
     }
+  }
+
+  private get habits(): DateHabits {
     const { dates, timeZone } = this.options;
-    const habits = { dates, timeZone, shownOrder: this.shownOrder };
-    if (type === 'date') return readDate(cell, habits);
-    if (type === 'month') return readMonth(cell, habits);
-    return readInstant(cell, habits, type === 'instant' ? undefined : MIDDAY);
+    return { dates, timeZone, shownOrder: this.shownOrder };
+  }
+
+  private dateOf(cell: string): string {
+    const known = this.knownDates.get(cell);
+    if (known) return known;
+    if (this.knownDates.size >= MAX_KNOWN_DATES) this.knownDates.clear();
+    const date = readDate(cell, this.habits);
+    this.knownDates.set(cell, date);
+    return date;
   }
 }

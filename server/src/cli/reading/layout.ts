@@ -60,7 +60,8 @@ export function layoutOf(record: z.ZodType, hints: LayoutHints): Layout {
     within?: Pick<Field, 'parent' | 'required' | 'repeats'>,
   ): Field[] {
     return Object.entries(properties).flatMap(([name, property]) => {
-      const schema = property as Schema;
+      // A nullable field lists its own type first.
+      const schema = (property as Schema).anyOf?.[0] ?? (property as Schema);
       const inner = (schema.items ?? schema) as Schema;
       const isRequired = required.includes(name) && within?.required !== false;
       if (inner.properties) {

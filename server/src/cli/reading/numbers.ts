@@ -1,6 +1,7 @@
 import { type DecimalMark, Unreadable } from './options';
 
 const PLAIN = /^-?\d+$/;
+const CHILEAN = /^-?[1-9]\d{0,2}(?:\.\d{3})*(?:,\d+)?$/;
 const DECORATION = /CLP|pesos|kWh|[$°º\s'’]/gi;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const SIGNED = /^(?:[+]?([\d.,]+)|-([\d.,]+)|([\d.,]+)-|\(([\d.,]+)\))$/;
@@ -61,6 +62,11 @@ export function readNumber(
   mark?: DecimalMark,
 ): number {
   if (PLAIN.test(cell)) return Number(cell);
+  // Nearly every other cell of a Chilean file: it can skip the search for a second meaning.
+  if (mark === 'comma' && type !== 'degrees' && CHILEAN.test(cell)) {
+    const value = Number(cell.replaceAll('.', '').replace(',', '.'));
+    if (NUMBER_TYPES[type].fits(value)) return value;
+  }
   const { fits, expected } = NUMBER_TYPES[type];
   const meanings = meaningsOf(cell, fits);
   const { comma = meanings.point, point = meanings.comma } = meanings;
