@@ -182,6 +182,10 @@ CREATE TABLE "card_payments" (
 	CONSTRAINT "card_payments_gatewayToken_unique" UNIQUE("gateway_token")
 );
 --> statement-breakpoint
+CREATE TABLE "report_sweeps" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "report_sweeps_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket" text DEFAULT 'R-' || nextval('ticket_number') NOT NULL,

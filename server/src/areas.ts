@@ -1,10 +1,12 @@
 import { accounts } from './accounts/area';
 import { billing } from './billing/area';
+import { contact } from './contact/area';
 import type { Area } from './infra/area';
 import { notifications } from './notifications/area';
 import { offices } from './offices/area';
 import { operations } from './operations/area';
 import { payments } from './payments/area';
+import { reports } from './reports/area';
 import { services } from './services/area';
 import { supply } from './supply/area';
 
@@ -15,6 +17,8 @@ export const AREAS: Area[] = [
   billing,
   supply,
   notifications,
+  reports,
+  contact,
   offices,
   operations,
 ];

@@ -25,3 +25,20 @@ export async function fitPhoto<Jpeg extends { size: number }>(
   }
   throw new Error('The photo cannot be brought within the size limit.');
 }
+
+export interface Dimensions {
+  width: number;
+  height: number;
+}
+
+/** The same shape with no side longer than `side`. */
+export function scaleDown(
+  { width, height }: Dimensions,
+  side: number,
+): Dimensions {
+  const scale = Math.min(1, side / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}

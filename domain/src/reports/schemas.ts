@@ -10,7 +10,11 @@ export type ReportType = z.infer<typeof reportType>;
 const reportStatus = z.enum(['sent', 'received', 'inProgress', 'closed']);
 export type ReportStatus = z.infer<typeof reportStatus>;
 
-export const description = text(0, MAX_DESCRIPTION_LENGTH);
+const description = text(0, MAX_DESCRIPTION_LENGTH);
+
+/** What the customer types. */
+export const reportForm = z.object({ description });
+export type ReportForm = z.infer<typeof reportForm>;
 
 export const reportRequest = z
   .object({

@@ -54,3 +54,8 @@ export const reports = pgTable(
     index().on(table.position),
   ],
 );
+
+/** A row for each restoration whose outage reports may not all be closed yet. */
+export const reportSweeps = pgTable('report_sweeps', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+});

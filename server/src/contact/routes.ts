@@ -1,0 +1,36 @@
+import {
+  backofficeMessage,
+  message,
+  messageRequest,
+} from '@electricity-bill/domain/contact/schemas';
+import { feedOf, feedQuery } from '@electricity-bill/domain/core/lists';
+import type { Routes } from '../infra/area';
+import { pollMessages, sendMessage } from './messages';
+
+export const customerRoutes: Routes = (api, context) => {
+  api.post(
+    '/messages',
+    {
+      schema: {
+        summary: 'Write to the company',
+        body: messageRequest,
+        response: { 200: message },
+      },
+    },
+    ({ session, body }) => sendMessage(context, session.userId, body),
+  );
+};
+
+export const backofficeRoutes: Routes = (api, context) => {
+  api.get(
+    '/messages',
+    {
+      schema: {
+        summary: "List or poll customers' messages",
+        querystring: feedQuery,
+        response: { 200: feedOf(backofficeMessage) },
+      },
+    },
+    ({ query }) => pollMessages(context.db, query),
+  );
+};

@@ -1,0 +1,77 @@
+import type { Feed, FeedQuery } from '@electricity-bill/domain/core/lists';
+import { toIso } from '@electricity-bill/domain/core/time';
+import type {
+  BackofficeReport,
+  Report,
+  ReportStatus,
+} from '@electricity-bill/domain/reports/schemas';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { senderColumns } from '../contact/sender';
+import type { Context } from '../infra/context';
+import type { Db } from '../infra/database/sql';
+import { readFeed } from '../infra/feed';
+import { services } from '../services/tables';
+import {
+  alreadyOpen,
+  findOpenOutage,
+  findReport,
+  noSuchReport,
+  presentReport,
+} from './records';
+import { reports } from './tables';
+
+export function pollReports(
+  db: Db,
+  query: FeedQuery,
+): Promise<Feed<BackofficeReport>> {
+  return readFeed(db, query, {
+    position: reports.position,
+    select: (range, limit) =>
+      db
+        .select({ ...getTableColumns(reports), sender: senderColumns })
+        .from(reports)
+        .innerJoin(services, eq(services.serviceNumber, reports.serviceNumber))
+        .leftJoin(users, eq(users.id, reports.userId))
+        .where(range)
+        .orderBy(desc(reports.position))
+        .limit(limit),
+    present: row => ({
+      ...presentReport(row),
+      ...row.sender,
+      receivedAt: toIso(row.receivedAt),
+    }),
+  });
+}
+
+function breaksOneOpenOutage(error: unknown): boolean {
+  const { cause } = error as { cause?: { constraint?: string } };
+  return cause?.constraint === 'one_open_outage';
+}
+
+export async function moveReport(
+  context: Context,
+  id: string,
+  status: ReportStatus,
+): Promise<Report> {
+  const { db } = context;
+  try {
+    const [moved] = await db
+      .update(reports)
+      .set({
+        status,
+        // Otherwise the restoration that closed it would close it again.
+        openedAt: sql`case when status = 'closed' then ${toIso(context.now())} else opened_at end`,
+      })
+      .where(eq(reports.id, id))
+      .returning();
+    if (!moved) throw noSuchReport();
+    return presentReport(moved);
+  } catch (error) {
+    if (!breaksOneOpenOutage(error)) throw error;
+    const { serviceNumber } = (await findReport(db, id))!;
+    const open = await findOpenOutage(db, serviceNumber);
+    if (open) throw alreadyOpen(open);
+    return moveReport(context, id, status);
+  }
+}

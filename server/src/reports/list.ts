@@ -1,0 +1,39 @@
+import type { Page, PageQuery } from '@electricity-bill/domain/core/lists';
+import { instant, text } from '@electricity-bill/domain/core/fields';
+import { toIso } from '@electricity-bill/domain/core/time';
+import type { Report } from '@electricity-bill/domain/reports/schemas';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Context } from '../infra/context';
+import { readCursor, toPage } from '../infra/pages';
+import { presentCurrent } from './closing';
+import { reports } from './tables';
+
+const cursorKey = z.tuple([instant, text(1, 40)]);
+
+export async function listReports(
+  context: Context,
+  userId: number,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Report>> {
+  const last = readCursor(cursor, cursorKey);
+  const found = await context.db
+    .select()
+    .from(reports)
+    .where(
+      and(
+        eq(reports.userId, userId),
+        last &&
+          sql`(created_at, ticket) < (${toIso(Date.parse(last[0]))}, ${last[1]})`,
+      ),
+    )
+    .orderBy(desc(reports.createdAt), desc(reports.ticket))
+    .limit(limit + 1);
+  const { items, next } = toPage(
+    found,
+    limit,
+    row => [toIso(row.createdAt), row.ticket],
+    row => presentCurrent(context, row),
+  );
+  return { items: await Promise.all(items), next };
+}

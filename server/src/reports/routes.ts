@@ -1,0 +1,115 @@
+import { uuid } from '@electricity-bill/domain/core/fields';
+import {
+  feedOf,
+  feedQuery,
+  pageOf,
+  pageQuery,
+} from '@electricity-bill/domain/core/lists';
+import {
+  backofficeReport,
+  report,
+  reportPhotos,
+  reportRequest,
+  statusMove,
+} from '@electricity-bill/domain/reports/schemas';
+import multipart from '@fastify/multipart';
+import * as z from 'zod';
+import type { Routes } from '../infra/area';
+import { moveReport, pollReports } from './backoffice';
+import { listReports } from './list';
+import { addPhotos, readPhoto } from './photos';
+import { submitReport } from './submit';
+import { readUploads } from './uploads';
+
+const params = z.object({ id: uuid });
+
+export const customerRoutes: Routes = async (api, context) => {
+  await api.register(multipart);
+
+  api.post(
+    '/reports',
+    {
+      schema: {
+        summary: 'Report an outage or another incident',
+        body: reportRequest,
+        response: { 200: report },
+      },
+    },
+    ({ session, body }) => submitReport(context, session.userId, body),
+  );
+
+  api.get(
+    '/reports',
+    {
+      schema: {
+        summary: "List the user's own reports",
+        querystring: pageQuery,
+        response: { 200: pageOf(report) },
+      },
+    },
+    ({ session, query }) => listReports(context, session.userId, query),
+  );
+
+  api.post(
+    '/reports/:id/photos',
+    {
+      schema: {
+        summary:
+          'Add a JPEG or PNG to a report, in the multipart field `photo`',
+        consumes: ['multipart/form-data'],
+        params,
+        response: { 200: reportPhotos },
+      },
+    },
+    request =>
+      addPhotos(context, request.session.userId, request.params.id, () =>
+        readUploads(request),
+      ),
+  );
+};
+
+export const backofficeRoutes: Routes = (api, context) => {
+  api.get(
+    '/reports',
+    {
+      schema: {
+        summary: 'List or poll reports',
+        querystring: feedQuery,
+        response: { 200: feedOf(backofficeReport) },
+      },
+    },
+    ({ query }) => pollReports(context.db, query),
+  );
+
+  api.patch(
+    '/reports/:id',
+    {
+      schema: {
+        summary: "Move a report's status",
+        params,
+        body: statusMove,
+        response: { 200: report },
+      },
+    },
+    request => moveReport(context, request.params.id, request.body.status),
+  );
+
+  api.get(
+    '/reports/:id/photos/:key',
+    {
+      schema: {
+        summary: "Read one of a report's photos",
+        produces: ['image/jpeg'],
+        params: params.extend({ key: z.string() }),
+      },
+    },
+    async (request, reply) => {
+      const jpeg = await readPhoto(
+        context,
+        request.params.id,
+        request.params.key,
+      );
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
+};

@@ -1,0 +1,53 @@
+import { madeAt } from '@electricity-bill/domain/contact/madeAt';
+import type {
+  Report,
+  ReportRequest,
+} from '@electricity-bill/domain/reports/schemas';
+import type { Context } from '../infra/context';
+import { nextPosition } from '../infra/feed';
+import { requireOwnService } from '../services/access';
+import { closeIfRestored, presentCurrent, wasRestoredSince } from './closing';
+import { alreadyOpen, findOpenOutage, findReport, requireOwn } from './records';
+import { reports } from './tables';
+
+export async function submitReport(
+  context: Context,
+  userId: number,
+  request: ReportRequest,
+): Promise<Report> {
+  const { db } = context;
+  const { id, serviceNumber, type } = request;
+  // A repeat is answered even if the service has been removed since.
+  const repeated = await findReport(db, id);
+  if (repeated) return presentCurrent(context, requireOwn(repeated, userId));
+  await requireOwnService(context, userId, serviceNumber);
+
+  const now = context.now();
+  const createdAt = madeAt(request.createdAt, now);
+  // One that waited in a queue until after the power came back must not meet a newer ticket.
+  const isOver =
+    type === 'outage' &&
+    createdAt < now &&
+    (await wasRestoredSince(context, serviceNumber, createdAt));
+  const [added] = await db
+    .insert(reports)
+    .values({
+      ...request,
+      userId,
+      description: request.description ?? '',
+      status: isOver ? 'closed' : 'sent',
+      createdAt,
+      openedAt: createdAt,
+      receivedAt: now,
+      position: nextPosition,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (added) return presentCurrent(context, added);
+
+  const open = type === 'outage' && (await findOpenOutage(db, serviceNumber));
+  if (open && open.id !== id && !(await closeIfRestored(context, open)))
+    throw alreadyOpen(open);
+  // Another request took the id, or the report in the way has closed.
+  return submitReport(context, userId, request);
+}
