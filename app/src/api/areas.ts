@@ -10,6 +10,8 @@ export interface Area {
   fetchAhead?(): Promise<unknown>;
   /** Starts after the first screen has drawn. Returns how to stop, on a sign-out or a 401. */
   whileSignedIn?(session: Session): () => void;
+  /** Runs when the system wakes the app in the background, for a few seconds and with no screens. */
+  onBackgroundWake?(session: Session): Promise<unknown>;
   /** Clears what lies outside `userStorage`, such as files and reminders. Not called on a 401. */
   onSignOut?(session: Session): Promise<unknown>;
   /** How many items a sign-out would lose. */
@@ -18,6 +20,7 @@ export interface Area {
 
 const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./accountArea'),
+  () => import('./queue/queueArea'),
   () => import('./billsArea'),
 ];
 

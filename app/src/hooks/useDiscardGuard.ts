@@ -3,7 +3,10 @@ import { confirm } from '../components/overlays';
 import { commonStrings } from '../i18n/common';
 
 /** Asks before going back from a stack screen that holds typed text. */
-export function useDiscardGuard(hasUnsavedText: boolean): void {
+export function useDiscardGuard(
+  hasUnsavedText: boolean,
+  onDiscard?: () => void,
+): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedText, async ({ data }) => {
     const { t } = commonStrings;
@@ -14,6 +17,8 @@ export function useDiscardGuard(hasUnsavedText: boolean): void {
       cancelLabel: t('keepEditing'),
       destructive: true,
     });
-    if (discard) navigation.dispatch(data.action);
+    if (!discard) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 }

@@ -33,7 +33,7 @@ export const TAB_SCREENS: Screens<keyof TabParams> = {
 
   // Bills
 
-  // Report
+  Report: screen('report', () => import('../screens/reports/Report')),
 
   // Offices
 
@@ -60,6 +60,8 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   PayResult: screen('pay-result', () => import('../screens/pay/PayResult')),
 
   // Reports and contact
+  MyReports: screen('my-reports', () => import('../screens/reports/MyReports')),
+  Contact: screen('contact', () => import('../screens/contact/Contact')),
 };
 
 /** Loads every screen, one at a time, so that a tap never waits for the network. */

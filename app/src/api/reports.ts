@@ -1,0 +1,48 @@
+import type { Report } from '@electricity-bill/domain/reports/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { queryClient } from './cache';
+import { getAll } from './client';
+import { refreshServices, servicesQuery } from './services';
+
+export const reportsQuery = queryOptions({
+  queryKey: ['reports'],
+  queryFn: () => getAll<Report>('/reports'),
+});
+
+/** Puts the server's word on a report in the list at once, since the signal may not last for a refresh. */
+export async function cacheReport(report: Report): Promise<void> {
+  const { queryKey } = reportsQuery;
+  const updatedAt =
+    queryClient.getQueryState(queryKey)?.dataUpdatedAt || undefined;
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(
+    queryKey,
+    (known = []) => [report, ...known.filter(({ id }) => id !== report.id)],
+    { updatedAt },
+  );
+  queryClient.invalidateQueries({ queryKey });
+}
+
+/** The same for the open ticket that Home and the supply status show. */
+export function cacheOpenOutage({
+  serviceNumber,
+  type,
+  ticket,
+  status,
+  createdAt,
+}: Report): void {
+  if (type !== 'outage' || status === 'closed') return;
+  const { queryKey } = servicesQuery;
+  const openOutage = { ticket, status, createdAt };
+  queryClient.setQueryData(
+    queryKey,
+    services =>
+      services?.map(service =>
+        service.serviceNumber === serviceNumber
+          ? { ...service, supply: { ...service.supply, openOutage } }
+          : service,
+      ),
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
+  );
+  refreshServices();
+}

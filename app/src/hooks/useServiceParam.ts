@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { selectService } from '../api/selection';
+import { useService } from './useServices';
+
+/** Selects the service that a link names, each time the link is followed. */
+export function useServiceParam(
+  params: { serviceNumber?: string } | undefined,
+): void {
+  const linked = useService(params?.serviceNumber)?.serviceNumber;
+  useEffect(() => {
+    if (linked) selectService(linked);
+  }, [params, linked]);
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from './strings';
+
+export const contactStrings = defineStrings('contact', {
+  es: {
+    title: 'Contacto',
+    write: 'Escríbenos',
+    subject: 'Tema',
+    billing: 'Boletas y pagos',
+    supply: 'Suministro',
+    data: 'Mis datos',
+    other: 'Otro',
+    body: 'Mensaje',
+    bodyInvalid: 'Escribe entre {{min}} y {{max}} caracteres.',
+    send: 'Enviar mensaje',
+    sentTitle: 'Mensaje enviado',
+    sent: 'La compañía te responderá al correo o al teléfono de tu perfil.',
+    queuedTitle: 'Mensaje en cola',
+    writeAnother: 'Escribir otro mensaje',
+  },
+  en: {
+    title: 'Contact',
+    write: 'Write to us',
+    subject: 'Subject',
+    billing: 'Bills and payments',
+    supply: 'Supply',
+    data: 'My details',
+    other: 'Other',
+    body: 'Message',
+    bodyInvalid: 'Write between {{min}} and {{max}} characters.',
+    send: 'Send message',
+    sentTitle: 'Message sent',
+    sent: 'The company will answer at the email or phone in your profile.',
+    queuedTitle: 'Message queued',
+    writeAnother: 'Write another message',
+  },
+});

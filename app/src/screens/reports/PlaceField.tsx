@@ -1,0 +1,92 @@
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { useFocusEffect } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { locate, type Position } from '../../api/locate';
+import { openPermissionSettings } from '../../components/actions';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Checkbox } from '../../components/choices';
+import { Column } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { commonStrings } from '../../i18n/common';
+import { reportStrings } from '../../i18n/reports';
+import { useStrings } from '../../i18n/strings';
+
+export type Fix = Position | 'looking' | 'denied' | 'unavailable';
+
+/** Looks for the phone while the form is in front. Nothing ever waits for it. */
+export function useFix(isWanted: boolean): Fix {
+  const [fix, setFix] = useState<Fix>('looking');
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWanted) return undefined;
+      let isDenied = false;
+      let isLooking = false;
+      async function look(): Promise<void> {
+        // On Android the permission dialog itself takes the app from the front and back.
+        if (isDenied || isLooking) return;
+        isLooking = true;
+        setFix(before => (before === 'denied' ? before : 'looking'));
+        const found = await locate();
+        isLooking = false;
+        isDenied = found === 'denied';
+        setFix(found);
+      }
+      look();
+      return focusManager.subscribe(inFront => inFront && look());
+    }, [isWanted]),
+  );
+  return fix;
+}
+
+interface Props {
+  service: LinkedService;
+  fix: Fix;
+  isAway: boolean;
+  onAwayChange: (isAway: boolean) => void;
+}
+
+export function PlaceField({
+  service,
+  fix,
+  isAway,
+  onAwayChange,
+}: Props): ReactNode {
+  const t = useStrings(reportStrings);
+  const common = useStrings(commonStrings);
+  const note =
+    isAway || fix === 'unavailable'
+      ? 'locationLeftOut'
+      : fix === 'looking'
+        ? 'locationLooking'
+        : 'locationFound';
+  return (
+    <Column gap="xs">
+      <Text variant="label">{t('address')}</Text>
+      <ListCard>
+        <Text variant="strong">{`${service.address}, ${service.commune}`}</Text>
+        <Text variant="small" colour="secondary">
+          {t(fix === 'denied' ? 'locationDenied' : note)}
+        </Text>
+        {fix === 'denied' ? (
+          <Button
+            variant="plain"
+            label={common('openSettings')}
+            onPress={openPermissionSettings}
+            style={styles.link}
+          />
+        ) : (
+          <Checkbox
+            label={t('notThere')}
+            checked={isAway}
+            onChange={onAwayChange}
+          />
+        )}
+      </ListCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import {
+  discardRefused,
+  retryRefused,
+  sendAsIncident,
+} from '../../api/queue/actions';
+import {
+  isOutage,
+  isTextIn,
+  type FinalRefusal,
+  type QueueItem,
+} from '../../api/queue/items';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { confirm, showToast } from '../../components/overlays';
+import { commonStrings } from '../../i18n/common';
+import { codeMessage } from '../../i18n/errors';
+import { queueStrings } from '../../i18n/queue';
+import { reportStrings } from '../../i18n/reports';
+import { useStrings } from '../../i18n/strings';
+
+async function askToDiscard(item: QueueItem): Promise<void> {
+  const { t } = commonStrings;
+  const confirmed = await confirm({
+    title: t('discardTitle'),
+    message: queueStrings.t('discardUnsent'),
+    confirmLabel: t('discard'),
+    destructive: true,
+  });
+  if (confirmed) await discardRefused(item);
+}
+
+/** Why the server turned an item down, and what can still be done with it. */
+export function Refused({
+  item,
+  refusal: { code, ticket },
+}: {
+  item: QueueItem;
+  refusal: FinalRefusal;
+}): ReactNode {
+  const t = useStrings(reportStrings);
+  const queue = useStrings(queueStrings);
+  const common = useStrings(commonStrings);
+  const attempt = (change: Promise<void>): void => {
+    change.catch(() => showToast(queue('notSaved'), 'danger'));
+  };
+  const dismiss = (
+    <Button
+      variant="tinted"
+      label={t('understood')}
+      onPress={() => attempt(discardRefused(item))}
+    />
+  );
+  const discard = (
+    <Button
+      variant="plain"
+      tone="danger"
+      label={common('discard')}
+      onPress={() => attempt(askToDiscard(item))}
+    />
+  );
+
+  if (isTextIn(item)) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          title={t('photoRefused')}
+          message={codeMessage(code)}
+        />
+        {dismiss}
+      </>
+    );
+  }
+  if (ticket && isOutage(item)) {
+    return (
+      <>
+        <Banner message={t('metOpenTicket', { ticket })} />
+        {item.description || item.photos.length > 0 ? (
+          <>
+            <Button
+              variant="tinted"
+              label={t('sendAsIncident')}
+              onPress={() => attempt(sendAsIncident(item))}
+            />
+            {discard}
+          </>
+        ) : (
+          dismiss
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <Banner
+        tone="danger"
+        message={code === 'NOT_FOUND' ? queue('notLinked') : codeMessage(code)}
+      />
+      <Button
+        variant="tinted"
+        label={common('retry')}
+        onPress={() => attempt(retryRefused(item))}
+      />
+      {discard}
+    </>
+  );
+}
