@@ -5,11 +5,12 @@ import { gatewaySection } from './gateway.js';
 import { mailSection } from './mail.js';
 import { element } from './parts.js';
 import { servicesSection } from './services.js';
+import { supplySection } from './supply.js';
 
 const SECTIONS = [
   mailSection,
   servicesSection,
-  // Supply
+  supplySection,
 
   // Payments
   gatewaySection,

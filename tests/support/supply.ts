@@ -1,5 +1,5 @@
 import { DAY, HOUR, toIso } from '@electricity-bill/domain/core/time';
-import type { Driver } from './driver';
+import { COMPANY, type Driver } from './driver';
 
 type Fields = Record<string, unknown>;
 
@@ -112,4 +112,27 @@ export function pastFault(
     restoredAt: startsAt + 2 * HOUR,
     ...fields,
   });
+}
+
+/**
+ * Fills a commune straight in the database: a service and its user for each number from `first`,
+ * a thousand to a feeder.
+ */
+export function populateCommune(commune: string, first: number, size: number) {
+  return `
+    with numbers as (
+      select n, n || '-' || substr('0K987654321', 1 + (
+        select sum(n / (10 ^ place)::int % 10 * (2 + place % 6)) from generate_series(0, 8) place)::int % 11, 1) as service_number
+      from generate_series(${first}, ${first + size - 1}) n),
+    added as (
+      insert into services (service_number, holder_id_hash, company, address, commune, commune_key, feeder, tariff, time_zone)
+      select service_number, '', '${COMPANY.id}', 'Los Notros ' || n, '${commune}', lower('${commune}'),
+        '${commune}-' || n / 1000, 'BT1', 'America/Santiago' from numbers
+      returning commune_key, feeder),
+    tallied as (insert into service_tallies select commune_key, feeder, count(*) from added group by 1, 2),
+    people as (
+      insert into users (email, created_at)
+      select service_number || '@example.com', now() from numbers order by md5(service_number)
+      returning id, split_part(email, '@', 1) as service_number)
+    insert into links (user_id, service_number, linked_at) select id, service_number, now() from people`;
 }

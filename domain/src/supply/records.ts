@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { instant, recordId, text } from '../core/fields';
 import { MAX_AREA_NAMES, MAX_AREA_SERVICES } from './limits';
-import { interruptionKind } from './schemas';
+import { interruption, interruptionKind } from './schemas';
 import { STAGES } from './stages';
 
 /** Feeds write an absent value as null. */
@@ -84,20 +84,18 @@ export type GeneralNotice = z.infer<typeof generalNotice>;
 
 export const interruptionParams = z.object({ id: recordId });
 
-const unmatched = z
-  .object({
-    services: z.array(z.string()),
-    feeders: z.array(z.string()),
-    communes: z.array(z.string()),
-  })
-  .describe('The names that matched no service');
-export type Unmatched = z.infer<typeof unmatched>;
+const areaNames = z.object({
+  services: z.array(z.string()),
+  feeders: z.array(z.string()),
+  communes: z.array(z.string()),
+});
+export type AreaNames = z.infer<typeof areaNames>;
 
 export const areaReply = z.object({
   id: z.string(),
   changed: z.boolean().describe('False for a repeat, or when it came too late'),
   matched: z.int().describe('How many services it concerns'),
-  unmatched,
+  unmatched: areaNames.describe('The names that matched no service'),
 });
 export type AreaReply = z.infer<typeof areaReply>;
 
@@ -106,3 +104,16 @@ export const interruptionReply = areaReply.extend({
   waiting: z.int().describe('How many services are not yet restored'),
 });
 export type InterruptionReply = z.infer<typeof interruptionReply>;
+
+/** An interruption as the back office last described it. */
+export const interruptionSummary = interruption.extend({
+  state: interruptionReply.shape.state,
+  matched: z.int(),
+  waiting: z.int(),
+});
+export type InterruptionSummary = z.infer<typeof interruptionSummary>;
+
+export const interruptionWithArea = interruptionSummary.extend({
+  area: areaNames.describe('With communes in lower case and without accents'),
+});
+export type InterruptionWithArea = z.infer<typeof interruptionWithArea>;

@@ -3,6 +3,7 @@ import type { Server } from '@electricity-bill/server/server';
 import { companies } from '@electricity-bill/server/services/tables';
 import { demoBooks } from './bills';
 import { DEMO_COMPANIES, DEMO_SERVICES } from './catalogue';
+import { demoInterruptions } from './interruptions';
 import { DEMO_OFFICES } from './offices';
 
 /** Loads the demo data through the back office's own routes, unless the sandbox has data. */
@@ -24,6 +25,7 @@ export async function seedDemo({ app, context }: Server): Promise<void> {
   await load('companies', DEMO_COMPANIES);
   await load('offices', DEMO_OFFICES);
   await load('services', DEMO_SERVICES);
+  await load('interruptions', demoInterruptions(context.now()));
   const books = DEMO_SERVICES.map(service => demoBooks(service, context.now()));
   await load(
     'bills',

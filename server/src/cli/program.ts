@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { helpFooter } from './help';
 import { addImportCommands } from './importing/commands';
+import { addSupplyCommands } from './supply/commands';
 
 const SERVER_SETTINGS = {
   PUBLIC_URL: 'required: the address at which phones reach this server',
@@ -32,5 +33,6 @@ export function createProgram(): Command {
     .addHelpText('after', helpFooter(SERVER_SETTINGS, ['serve']))
     .action(async () => (await import('./serve')).serve());
   addImportCommands(program);
+  addSupplyCommands(program);
   return program;
 }

@@ -9,7 +9,7 @@ import type { Context } from '../infra/context';
 import { type Db, rows } from '../infra/database/sql';
 import { deliver, type Notice } from '../notifications/deliver';
 import { countServices, keysFound, loadGroups } from './census';
-import { keysOfArea, listUnmatched, type NamedKeys } from './keys';
+import { keysOfArea, listNames, type NamedKeys } from './keys';
 import { generalNotices, serviceTallies } from './tables';
 import {
   type Broadcast,
@@ -33,12 +33,12 @@ async function survey(
     const [all] = await tx
       .select({ services: sum(serviceTallies.services) })
       .from(serviceTallies);
-    return { matched: Number(all!.services), unmatched: listUnmatched() };
+    return { matched: Number(all!.services), unmatched: listNames() };
   }
   const groups = await loadGroups(tx, [...named.keys()]);
   return {
     matched: countServices(groups),
-    unmatched: listUnmatched(named, keysFound(groups)),
+    unmatched: listNames(named, keysFound(groups)),
   };
 }
 

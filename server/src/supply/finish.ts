@@ -14,7 +14,7 @@ import { signalSupplyChange } from '../notifications/deliver';
 import { queueNotices } from './audience';
 import { countServices, keysFound, matching } from './census';
 import { Footprint } from './footprint';
-import { keysOfArea, listUnmatched } from './keys';
+import { keysOfArea, listNames } from './keys';
 import {
   isClosed,
   replyFor,
@@ -58,7 +58,7 @@ async function restorePart(
   const groups = await footprint.groups(tx, [...named.keys()]);
   const part = matching(groups, named);
   const matched = countServices(part);
-  const unmatched = listUnmatched(named, keysFound(part));
+  const unmatched = listNames(named, keysFound(part));
   const stillDark = keysFound(part.filter(group => footprint.isWaiting(group)));
   const keys = [...named.keys()].filter(key => stillDark.has(key));
   if (keys.length === 0)

@@ -4,23 +4,25 @@ import { countServices, type Group, loadGroups, matching } from './census';
 import { interruptionAreas, restoredParts } from './tables';
 
 interface Span {
-  firstAddedIn: number;
+  addedIn: number;
   removedIn: number | null;
 }
 
 /** An interruption's area and restored parts, held in memory while an update is worked out. */
 export class Footprint {
-  readonly #spans = new Map<string, Span>();
+  /** Newest first. */
+  readonly #spans = new Map<string, Span[]>();
   readonly #parts = new Map<string, number[]>();
 
   static async load(tx: Db, serial: number): Promise<Footprint> {
     const footprint = new Footprint();
-    const { key, firstAddedIn, removedIn } = interruptionAreas;
+    const { key, addedIn, removedIn } = interruptionAreas;
     const spans = await tx
-      .select({ key, firstAddedIn, removedIn })
+      .select({ key, addedIn, removedIn })
       .from(interruptionAreas)
-      .where(eq(interruptionAreas.interruption, serial));
-    for (const span of spans) footprint.#spans.set(span.key, span);
+      .where(eq(interruptionAreas.interruption, serial))
+      .orderBy(addedIn);
+    for (const span of spans) footprint.#addSpan(span.key, span);
     const parts = await tx
       .select({ key: restoredParts.key, revision: restoredParts.revision })
       .from(restoredParts)
@@ -29,9 +31,13 @@ export class Footprint {
     return footprint;
   }
 
+  #addSpan(key: string, span: Span): void {
+    this.#spans.set(key, [span, ...(this.#spans.get(key) ?? [])]);
+  }
+
   /** Whether the area names the key now. */
   has(key: string): boolean {
-    return this.#spans.get(key)?.removedIn === null;
+    return this.#spans.get(key)?.[0]!.removedIn === null;
   }
 
   get keys(): string[] {
@@ -46,11 +52,9 @@ export class Footprint {
     const kept = new Set(keys);
     const removed = this.keys.filter(key => !kept.has(key));
     const added = keys.filter(key => !this.has(key));
-    for (const key of removed) this.#spans.get(key)!.removedIn = revision;
-    for (const key of added) {
-      const firstAddedIn = this.#spans.get(key)?.firstAddedIn ?? revision;
-      this.#spans.set(key, { firstAddedIn, removedIn: null });
-    }
+    for (const key of removed) this.#spans.get(key)![0]!.removedIn = revision;
+    for (const key of added)
+      this.#addSpan(key, { addedIn: revision, removedIn: null });
     return { added, removed };
   }
 
@@ -69,14 +73,14 @@ export class Footprint {
   isWaiting({ keys }: Group): boolean {
     const restoredIn = keys.flatMap(key => this.#parts.get(key) ?? []);
     return !restoredIn.some(revision =>
-      keys.some(key => {
-        const span = this.#spans.get(key);
-        return (
-          span &&
-          span.firstAddedIn < revision &&
-          (span.removedIn ?? Infinity) > revision
-        );
-      }),
+      keys.some(key =>
+        this.#spans
+          .get(key)
+          ?.some(
+            ({ addedIn, removedIn }) =>
+              addedIn < revision && (removedIn ?? Infinity) > revision,
+          ),
+      ),
     );
   }
 

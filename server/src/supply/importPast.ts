@@ -7,7 +7,7 @@ import { array, type Db, lock, rows } from '../infra/database/sql';
 import type { Reject } from '../infra/imports';
 import { countServices, type Group, loadGroups } from './census';
 import { keysOfArea } from './keys';
-import { completeRow, replyFor, type Stored } from './store';
+import { completeRow, progressOf, type Stored } from './store';
 import { interruptions } from './tables';
 
 function indexByKey(groups: Group[]): Map<string, Group[]> {
@@ -82,8 +82,8 @@ async function store(
     sql`delete from interruption_areas where interruption = any(${serials})`,
   );
   await tx.execute(sql`
-    insert into interruption_areas (interruption, key, first_added_in, added_in, shown_until)
-    select serial, unnest(keys), 1, 1, shown_until
+    insert into interruption_areas (interruption, key,  added_in, shown_until)
+    select serial, unnest(keys), 1, shown_until
     from json_to_recordset(${JSON.stringify(given.map(({ id, keys }) => ({ id, keys })))}::text::json)
       as given (id text, keys text[])
     join interruptions using (id)
@@ -114,7 +114,7 @@ export function importPastInterruptions(
     const latest = new Map<string, FinishedInterruption>();
     for (const record of records) {
       const before = stored.get(record.id);
-      const state = before ? replyFor(before, false).state : 'restored';
+      const state = before ? progressOf(before).state : 'restored';
       if (Date.parse(record.restoredAt) > now)
         reject(record, 'INVALID_INPUT', 'restoredAt: lies in the future');
       else if (state !== 'restored')

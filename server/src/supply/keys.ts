@@ -3,7 +3,7 @@ import { parseServiceNumber } from '@electricity-bill/domain/core/identifiers';
 import { fold } from '@electricity-bill/domain/core/text';
 import type {
   AreaLists,
-  Unmatched,
+  AreaNames,
 } from '@electricity-bill/domain/supply/records';
 import type { Place } from '../infra/events';
 
@@ -40,14 +40,14 @@ export function namesOf(keys: string[], kind: string): string[] {
   return keys.filter(key => key[0] === kind).map(key => key.slice(1));
 }
 
-export function listUnmatched(
+/** The names by their kind, without those whose keys are in `except`. */
+export function listNames(
   named: NamedKeys = new Map(),
-  found = new Set<string>(),
-): Unmatched {
-  const unmatched: Unmatched = { services: [], feeders: [], communes: [] };
+  except = new Set<string>(),
+): AreaNames {
+  const lists: AreaNames = { services: [], feeders: [], communes: [] };
   for (const [key, name] of named) {
-    if (!found.has(key))
-      unmatched[LISTS[key[0] as keyof typeof LISTS]].push(name);
+    if (!except.has(key)) lists[LISTS[key[0] as keyof typeof LISTS]].push(name);
   }
-  return unmatched;
+  return lists;
 }

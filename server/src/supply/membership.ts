@@ -23,7 +23,7 @@ export function partRestoration(serial: number | string, only: string): string {
     where ${only} and p.interruption = ${serial} and p.key = any(${SERVICE_KEYS}) and exists (
       select from interruption_areas a
       where a.interruption = ${serial} and a.key = any(${SERVICE_KEYS})
-        and a.first_added_in < p.revision and (a.removed_in is null or a.removed_in > p.revision)
+        and a.added_in < p.revision and (a.removed_in is null or a.removed_in > p.revision)
       offset 0))`;
 }
 

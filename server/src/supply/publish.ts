@@ -17,7 +17,7 @@ import { signalSupplyChange } from '../notifications/deliver';
 import { queueNotices } from './audience';
 import { keysFound, matching } from './census';
 import { Footprint } from './footprint';
-import { keysOfArea, listUnmatched } from './keys';
+import { keysOfArea, listNames } from './keys';
 import { findForUpdate, isClosed, replyFor, save, saveArea } from './store';
 
 /** Its cost follows the names in the area, not the services that they match. */
@@ -55,7 +55,7 @@ export function publishInterruption(
     const changes = before ? changesBetween(before.shown, said) : [];
     if (before && area.added.length + area.removed.length > 0)
       changes.push('area');
-    const unmatched = listUnmatched(named, keysFound(groups));
+    const unmatched = listNames(named, keysFound(groups));
     const asOf = asOfAfter(update, now);
     if (before && changes.length === 0)
       return replyFor(

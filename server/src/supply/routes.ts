@@ -6,7 +6,9 @@ import {
   generalNotice,
   interruptionParams,
   interruptionReply,
+  interruptionSummary,
   interruptionUpdate,
+  interruptionWithArea,
   restoration,
 } from '@electricity-bill/domain/supply/records';
 import {
@@ -19,6 +21,7 @@ import { sendGeneralNotice } from './broadcast';
 import { cancelInterruption, restoreInterruption } from './finish';
 import { listPastInterruptions } from './history';
 import { importPastInterruptions } from './importPast';
+import { getInterruption, listShownInterruptions } from './lookUp';
 import { publishInterruption } from './publish';
 import { readSupply } from './status';
 
@@ -56,6 +59,30 @@ export const customerRoutes: Routes = (api, context) => {
 export const backofficeRoutes: Routes = (api, context) => {
   const params = interruptionParams;
   const response = { 200: interruptionReply };
+
+  api.get(
+    '/interruptions',
+    {
+      schema: {
+        summary: 'List the interruptions that customers see now',
+        querystring: pageQuery,
+        response: { 200: pageOf(interruptionSummary) },
+      },
+    },
+    request => listShownInterruptions(context, request.query),
+  );
+
+  api.get(
+    '/interruptions/:id',
+    {
+      schema: {
+        summary: 'Read an interruption, with its area',
+        params,
+        response: { 200: interruptionWithArea },
+      },
+    },
+    request => getInterruption(context, request.params.id),
+  );
 
   api.put(
     '/interruptions/:id',

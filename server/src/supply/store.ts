@@ -3,12 +3,12 @@ import { toIso } from '@electricity-bill/domain/core/time';
 import { RESTORED_SHOWN_FOR } from '@electricity-bill/domain/supply/limits';
 import type {
   InterruptionReply,
-  Unmatched,
+  AreaNames,
 } from '@electricity-bill/domain/supply/records';
 import { shownUntil } from '@electricity-bill/domain/supply/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { array, type Db } from '../infra/database/sql';
-import { listUnmatched } from './keys';
+import { listNames } from './keys';
 import { interruptionAreas, interruptions } from './tables';
 
 export type Stored = typeof interruptions.$inferSelect;
@@ -72,10 +72,14 @@ export async function findForUpdate(
   return stored;
 }
 
+export function noSuchInterruption(id: string): Refusal {
+  return new Refusal('NOT_FOUND', `There is no interruption "${id}".`);
+}
+
 export async function requireForUpdate(tx: Db, id: string): Promise<Stored> {
   const stored = await findForUpdate(tx, id);
   if (stored) return stored;
-  throw new Refusal('NOT_FOUND', `There is no interruption "${id}".`);
+  throw noSuchInterruption(id);
 }
 
 export async function save(
@@ -116,31 +120,35 @@ export async function saveArea(
   { added, removed }: { added: string[]; removed: string[] },
 ): Promise<void> {
   const { serial, revision, lastPartRestoredAt } = stored;
-  if (added.length + removed.length === 0) return;
+  if (added.length > 0) {
+    await tx.execute(sql`
+      insert into interruption_areas (interruption, added_in, shown_until, key)
+      select ${serial}::int, ${revision}::int, ${toIso(stored.shownUntil)}::timestamptz, unnest(${array(added, 'text')})`);
+  }
+  if (removed.length === 0) return;
   // A part that was restored and then dropped from the area still shows as restored.
-  const removedShownUntil =
+  const until =
     lastPartRestoredAt === null ? 0 : lastPartRestoredAt + RESTORED_SHOWN_FOR;
   await tx.execute(sql`
-    insert into interruption_areas as a (interruption, first_added_in, added_in, key, removed_in, shown_until)
-    select ${serial}::int, ${revision}::int, ${revision}::int, * from (
-      select unnest(${array(added, 'text')}), null::int, ${toIso(stored.shownUntil)}::timestamptz
-      union all
-      select unnest(${array(removed, 'text')}), ${revision}::int, ${toIso(removedShownUntil)}::timestamptz) given
-    on conflict (interruption, key) do update set
-      added_in = case when excluded.removed_in is null then excluded.added_in else a.added_in end,
-      removed_in = excluded.removed_in, shown_until = excluded.shown_until`);
+    update interruption_areas set removed_in = ${revision}, shown_until = ${toIso(until)}
+    where interruption = ${serial} and key = any(${array(removed, 'text')}) and removed_in is null`);
+}
+
+export function progressOf(
+  stored: Stored,
+): Pick<InterruptionReply, 'state' | 'matched' | 'waiting'> {
+  const { matched, waiting } = stored;
+  if (stored.cancelledAt !== null)
+    return { state: 'cancelled', matched, waiting };
+  const restored =
+    waiting === 0 && (stored.restoredAt ?? stored.lastPartRestoredAt) !== null;
+  return { state: restored ? 'restored' : 'open', matched, waiting };
 }
 
 export function replyFor(
   stored: Stored,
   changed: boolean,
-  unmatched: Unmatched = listUnmatched(),
+  unmatched: AreaNames = listNames(),
 ): InterruptionReply {
-  const { id, matched } = stored;
-  const waiting = isClosed(stored) ? 0 : stored.waiting;
-  const restored =
-    waiting === 0 && (stored.restoredAt ?? stored.lastPartRestoredAt) !== null;
-  const state =
-    stored.cancelledAt !== null ? 'cancelled' : restored ? 'restored' : 'open';
-  return { id, state, changed, matched, waiting, unmatched };
+  return { id: stored.id, changed, ...progressOf(stored), unmatched };
 }

@@ -1,0 +1,85 @@
+import { toIso } from '@electricity-bill/domain/core/time';
+import type {
+  AreaReply,
+  InterruptionUpdate,
+  InterruptionWithArea,
+} from '@electricity-bill/domain/supply/records';
+import type { BackOffice } from '../backOffice';
+import { givenArea, givenTime, type Options, requiredArea } from './given';
+
+type Action = (
+  office: BackOffice,
+  id: string,
+  options: Options,
+) => Promise<AreaReply>;
+
+const pathOf = (id: string): string =>
+  `/interruptions/${encodeURIComponent(id)}`;
+
+/** What was said before, with the options laid over it. */
+function changed(
+  before: InterruptionUpdate,
+  options: Options,
+): InterruptionUpdate {
+  const { kind, area } = before;
+  if (kind === 'fault' && options.end !== undefined)
+    throw new Error('A fault has no --end. Give --estimate.');
+  if (kind === 'scheduledCut' && options.stage)
+    throw new Error('A cut has no --stage.');
+  return {
+    kind,
+    area,
+    startsAt: givenTime(options, 'start') ?? before.startsAt,
+    endsAt: givenTime(options, 'end') ?? before.endsAt,
+    estimatedRestore:
+      options.estimate === ''
+        ? undefined
+        : (givenTime(options, 'estimate') ?? before.estimatedRestore),
+    stage: options.stage ?? before.stage,
+    cause: options.cause ?? before.cause,
+    message: options.message ?? before.message,
+    shortNotice: options.shortNotice,
+  };
+}
+
+function publish(kind: InterruptionUpdate['kind']): Action {
+  return async (office, id, options) => {
+    const blank = {
+      kind,
+      area: await requiredArea(options),
+      startsAt: toIso(Date.now()),
+    };
+    return office.call('PUT', pathOf(id), changed(blank, options));
+  };
+}
+
+export const publishFault = publish('fault');
+export const publishCut = publish('scheduledCut');
+
+export const update: Action = async (office, id, options) => {
+  const area = await givenArea(options);
+  const before = await office.call<InterruptionWithArea>('GET', pathOf(id));
+  return office.call(
+    'PUT',
+    pathOf(id),
+    changed({ ...before, area: area ?? before.area }, options),
+  );
+};
+
+export const restore: Action = async (office, id, options) =>
+  office.call('POST', `${pathOf(id)}/restoration`, {
+    at: givenTime(options, 'at'),
+    area: await givenArea(options),
+  });
+
+export const cancel: Action = (office, id) =>
+  office.call('POST', `${pathOf(id)}/cancellation`);
+
+export const sendNotice: Action = async (office, id, options) =>
+  office.call('PUT', `/notices/${encodeURIComponent(id)}`, {
+    title: options.title,
+    body: options.body,
+    area: options.everyone
+      ? undefined
+      : await requiredArea(options, ', or give --everyone'),
+  });

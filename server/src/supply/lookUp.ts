@@ -1,0 +1,52 @@
+// What the back office can read back.
+import type { Page, PageQuery } from '@electricity-bill/domain/core/lists';
+
+import type {
+  InterruptionSummary,
+  InterruptionWithArea,
+} from '@electricity-bill/domain/supply/records';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Context } from '../infra/context';
+import { readCursor, toPage } from '../infra/pages';
+import { Footprint } from './footprint';
+import { listNames } from './keys';
+import { noSuchInterruption, progressOf, type Stored } from './store';
+import { interruptions } from './tables';
+
+function summaryOf(stored: Stored): InterruptionSummary {
+  return { ...stored.shown, ...progressOf(stored) };
+}
+
+export async function listShownInterruptions(
+  { db, now }: Context,
+  { limit, cursor }: PageQuery,
+): Promise<Page<InterruptionSummary>> {
+  const before = readCursor(cursor, z.int32());
+  const found = await db
+    .select()
+    .from(interruptions)
+    .where(
+      and(
+        gt(interruptions.shownUntil, now()),
+        before === undefined ? undefined : lt(interruptions.serial, before),
+      ),
+    )
+    .orderBy(desc(interruptions.serial))
+    .limit(limit + 1);
+  return toPage(found, limit, stored => stored.serial, summaryOf);
+}
+
+export async function getInterruption(
+  { db }: Context,
+  id: string,
+): Promise<InterruptionWithArea> {
+  const [stored] = await db
+    .select()
+    .from(interruptions)
+    .where(eq(interruptions.id, id));
+  if (!stored) throw noSuchInterruption(id);
+  const { keys } = await Footprint.load(db, stored.serial);
+  const area = listNames(new Map(keys.map(key => [key, key.slice(1)])));
+  return { ...summaryOf(stored), area };
+}

@@ -1,0 +1,171 @@
+import { rows } from '@electricity-bill/server/infra/database/sql';
+import { fanOut } from '@electricity-bill/server/supply/fanOut';
+import { CHUNK } from '@electricity-bill/server/supply/tasks';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { POSTGRES } from '../../../scripts/database';
+import { COMPANY, HOLDER } from '../../support/driver';
+import { startTwin } from '../../support/notifications';
+import { Outage, populateCommune, publishFault } from '../../support/supply';
+import { useWorld } from '../../support/useWorld';
+
+const world = await useWorld();
+const SIZE = CHUNK + 50;
+
+async function prepareStorm() {
+  await world.load('companies', [COMPANY]);
+  await world.context.db.execute(
+    sql.raw(populateCommune('Osorno', 1_000_000, SIZE)),
+  );
+  return new Outage(world, {
+    kind: 'fault',
+    area: { communes: ['Osorno'] },
+    startsAt: Date.now(),
+  });
+}
+
+/** How many links got each sequence of notices. */
+async function sequences() {
+  const found = await rows<{ kinds: string; links: number }>(
+    world.context.db,
+    sql`select kinds, count(*) as links from (
+      select string_agg(facts ->> 'kind', ' ' order by i.id) as kinds
+      from inbox i join notices n on n.id = notice_id group by user_id, service_number) each_link
+    group by kinds`,
+  );
+  return Object.fromEntries(found.map(({ kinds, links }) => [kinds, links]));
+}
+
+test('a fan-out that dies resumes in order, and lets a small fault pass', async () => {
+  const storm = await prepareStorm();
+  const home = await world.addService();
+  const customer = await world.signIn([home]);
+  const { db, worker } = world.context;
+  const asleep = vi.spyOn(worker, 'wake').mockImplementation(() => {});
+  onTestFinished(() => asleep.mockRestore());
+  /** An instance that dies inside its last transaction, with the work done and not committed. */
+  async function runAndDie(transactions: number) {
+    const dying = Object.create(db);
+    dying.transaction = (work: any) =>
+      db.transaction(async tx => {
+        const result = await work(tx);
+        if (--transactions === 0) throw new Error('killed');
+        return result;
+      });
+    await expect(fanOut.run({ ...world.context, db: dying })).rejects.toThrow(
+      'killed',
+    );
+  }
+
+  expect((await storm.update()).reply.matched).toBe(SIZE);
+  await storm.restore();
+  await runAndDie(3);
+  await publishFault(world, [home]);
+  expect((await customer.get(`/services/${home}/supply`)).state).toBe('fault');
+  expect(await sequences()).toEqual({ faultPublished: CHUNK });
+  await runAndDie(3);
+  expect(await customer.all('/notifications')).toHaveLength(1);
+  expect(await sequences()).toEqual({ faultPublished: CHUNK + 1 });
+
+  asleep.mockRestore();
+  await world.settle();
+  expect(await sequences()).toEqual({
+    faultPublished: 1,
+    'faultPublished restored': SIZE,
+  });
+});
+
+describe.runIf(POSTGRES)('with two instances', () => {
+  test('updates, links and fan-outs that race tell everyone once', async () => {
+    const storm = await prepareStorm();
+    const service = await world.addService({ commune: 'Osorno' });
+    const linkers = [];
+    for (let n = 0; n < 6; n++) linkers.push(await world.signIn());
+    const twin = await startTwin(world.context);
+    onTestFinished(() => twin.close());
+    await Promise.all(
+      linkers.flatMap(linker => [
+        linker.post('/services', { serviceNumber: service, holderId: HOLDER }),
+        world.office.put(storm.path, storm.said),
+      ]),
+    );
+    await storm.update({ estimatedRestore: Date.now() + 3_600_000 });
+    await storm.restore();
+    await twin.context.worker.idle();
+    await world.settle();
+    expect(await sequences()).toEqual({
+      'faultPublished estimate restored': SIZE + 6,
+    });
+  });
+});
+
+test('status, counts and notices agree with a plain model through any changes of area', async () => {
+  const places = ['A', 'B'].flatMap(commune =>
+    ['F1', 'F2'].map(feeder => ({ commune, feeder })),
+  );
+  const services = [];
+  for (const place of places)
+    services.push({ ...place, number: await world.addService(place) });
+  const customer = await world.signIn(services.map(({ number }) => number));
+  const area = fc
+    .record({
+      services: fc.subarray(
+        services.map(({ number }) => number),
+        { maxLength: 1 },
+      ),
+      feeders: fc.subarray(['F1', 'F2'], { maxLength: 1 }),
+      communes: fc.subarray(['A', 'B'], { maxLength: 1 }),
+    })
+    .filter(lists => Object.values(lists).flat().length > 0);
+  const step = fc.tuple(fc.constantFrom('update', 'update', 'restore'), area);
+  const expected: string[] = [];
+
+  for (const steps of fc.sample(
+    fc.array(step, { minLength: 7, maxLength: 7 }),
+    { seed: 4, numRuns: 6 },
+  )) {
+    const fault = new Outage(world, { kind: 'fault', startsAt: Date.now() });
+    const states = services.map(() => 'outside');
+    for (const [index, [drawn, lists]] of steps.entries()) {
+      const action = index === 0 ? 'update' : drawn;
+      // Nothing waits for the notices, so the fan-out runs behind the updates.
+      const { waiting } = await (action === 'update'
+        ? world.office.put(fault.path, fault.with({ area: lists }))
+        : world.office.post(`${fault.path}/restoration`, { area: lists }));
+      const named: string[] = Object.values(lists).flat();
+      const home = await customer.all('/services');
+      for (const [place, service] of services.entries()) {
+        const isNamed = Object.values(service).some(name =>
+          named.includes(name),
+        );
+        const before = states[place];
+        if (action === 'restore')
+          states[place] = isNamed && before === 'dark' ? 'restored' : before;
+        else if (before !== 'restored')
+          states[place] = isNamed ? 'dark' : 'outside';
+        if (states[place] !== before)
+          expected.push(
+            `${fault.id} ${service.number} ${states[place] === 'dark' ? 'fault' : 'supplyStatus'}`,
+          );
+        const { supply } = home.find(
+          item => item.serviceNumber === service.number,
+        );
+        const shown = supply.interruptions.find(
+          (item: any) => item.id === fault.id,
+        );
+        expect(
+          shown ? (shown.restoredAt ? 'restored' : 'dark') : 'outside',
+        ).toBe(states[place]);
+      }
+      expect(waiting).toBe(states.filter(state => state === 'dark').length);
+    }
+  }
+  await world.settle();
+  const inbox = await customer.all('/notifications');
+  expect(
+    inbox
+      .map(item => `${item.interruptionId} ${item.serviceNumber} ${item.type}`)
+      .sort(),
+  ).toEqual(expected.sort());
+});
