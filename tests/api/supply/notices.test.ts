@@ -66,7 +66,7 @@ test('a fault tells its publication, its confirmation, real moves of its estimat
   await fault.restore();
   await fault.update({ estimatedRestore: NOON + DAY });
   expect(await fresh()).toMatchObject([
-    { type: 'supplyStatus', title: 'Volvió la luz' },
+    { type: 'supplyStatus', title: 'Volvió la luz · Los Notros 45' },
   ]);
   await (await publishFault(world, [home])).cancel();
   await world.load('interruptions', [pastFault([home], NOON - 3 * HOUR)]);
@@ -147,8 +147,8 @@ test('the power is said to be back only where nothing else is under way', async 
   expect(await titles(neighbour)).toEqual([]);
   await cut.restore();
   await wide.restore();
-  expect(await titles(customer)).toEqual(['Volvió la luz']);
-  expect(await titles(neighbour)).toEqual(['Volvió la luz']);
+  expect(await titles(customer)).toEqual(['Volvió la luz · Los Notros 45']);
+  expect(await titles(neighbour)).toEqual(['Volvió la luz · Los Notros 45']);
 });
 
 test('an import that moves a service takes it into and out of an area', async () => {
@@ -190,7 +190,7 @@ test('a general notice goes once, to an area or to everyone', async () => {
   expect(await world.office.outcome('PUT', '/notices/n1', notice)).toBe(
     '409 ID_CONFLICT',
   );
-  expect(await fresh()).toMatchObject([{ type: 'general', title: 'Viento' }]);
+  expect(await fresh()).toMatchObject([{ type: 'general', body: notice.body }]);
   expect(await types(outsider)).toEqual([]);
   expect((await world.office.put('/notices/n2', notice)).matched).toBe(2);
   expect([await types(), await types(outsider)]).toEqual([
