@@ -265,11 +265,10 @@ CREATE TABLE "general_notices" (
 CREATE TABLE "interruption_areas" (
 	"interruption" integer NOT NULL,
 	"key" text NOT NULL,
-	"first_added_in" integer NOT NULL,
 	"added_in" integer NOT NULL,
 	"removed_in" integer,
 	"shown_until" timestamp with time zone NOT NULL,
-	CONSTRAINT "interruption_areas_interruption_key_pk" PRIMARY KEY("interruption","key")
+	CONSTRAINT "interruption_areas_interruption_key_added_in_pk" PRIMARY KEY("interruption","key","added_in")
 );
 --> statement-breakpoint
 CREATE TABLE "interruptions" (
@@ -341,4 +340,5 @@ CREATE INDEX "services_feeder_service_number_index" ON "services" USING btree ("
 CREATE INDEX "fan_out_tasks_lane_id_index" ON "fan_out_tasks" USING btree ("lane","id");--> statement-breakpoint
 CREATE INDEX "fan_out_tasks_turn_id_index" ON "fan_out_tasks" USING btree ("turn","id");--> statement-breakpoint
 CREATE INDEX "interruption_areas_key_shown_until_index" ON "interruption_areas" USING btree ("key","shown_until");--> statement-breakpoint
+CREATE INDEX "interruptions_shown_until_index" ON "interruptions" USING btree ("shown_until");--> statement-breakpoint
 CREATE INDEX "service_tallies_feeder_index" ON "service_tallies" USING btree ("feeder");
