@@ -9,8 +9,10 @@ async function finishSigningOut(): Promise<void> {
   await (await import('./api/account')).revokeEndedToken();
 }
 
-/** Starts all that runs beside the screens, once the first one has drawn. */
+/** Starts all that runs beside the screens, most of it once the first one has drawn. */
 export function startBackgroundWork(): void {
+  // The storage is read while React mounts. App asks again, and shows any failure.
+  restoreSession().catch(console.warn);
   afterFirstDraw(startCrashReports);
   afterFirstDraw(async () =>
     (await import('./api/connection')).watchConnection(),

@@ -37,7 +37,8 @@ async function open(session: Session): Promise<void> {
 
 async function openSaved(): Promise<void> {
   await wipeSecretsOnFirstRun();
-  const saved = await readSecret(SECRET);
+  // Android can lose a keystore's key. Signing in again is the way out.
+  const saved = await readSecret(SECRET).catch(console.warn);
   if (saved) await open(JSON.parse(saved));
 }
 

@@ -9,23 +9,31 @@ import { scalable } from '../platform/textScale';
 import { useColours } from '../theme/theme';
 import type { Colour } from '../theme/tokens';
 
+/** Text that starts large grows less, so that an amount or a word still fits one line. */
+const MAX_SCALE: Record<string, number> = {
+  figure: 1.25,
+  title: 1.5,
+  heading: 1.8,
+};
+
 function face(
   size: number,
   lineHeight: number,
   fontWeight: TextStyle['fontWeight'],
+  maxScale?: number,
 ): TextStyle {
   return {
-    fontSize: scalable(size),
-    lineHeight: scalable(lineHeight),
+    fontSize: scalable(size, maxScale),
+    lineHeight: scalable(lineHeight, maxScale),
     fontWeight,
     fontVariant: ['tabular-nums'],
   };
 }
 
 const variants = StyleSheet.create({
-  figure: face(32, 38, '700'),
-  title: face(24, 30, '700'),
-  heading: face(18, 24, '700'),
+  figure: face(32, 38, '700', MAX_SCALE.figure),
+  title: face(24, 30, '700', MAX_SCALE.title),
+  heading: face(18, 24, '700', MAX_SCALE.heading),
   strong: face(16, 22, '600'),
   body: face(16, 22, '400'),
   label: face(14, 20, '600'),
@@ -54,6 +62,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
       {...rest}
       style={[
         styles.text,

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** A font size or line height that follows the user's text size. Phones scale it themselves. */
-export function scalable(points: number): number {
+export function scalable(points: number, _maxScale?: number): number {
   return points;
 }
 

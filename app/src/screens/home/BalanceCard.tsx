@@ -1,3 +1,4 @@
+import { isOverdue } from '@electricity-bill/domain/books/status';
 import { formatDate } from '@electricity-bill/domain/core/dateWords';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import { localDate } from '@electricity-bill/domain/core/time';
@@ -23,7 +24,7 @@ export function BalanceCard({
   const language = useLanguage();
   const { balanceClp, creditClp, dueDate, lastBilledClp, timeZone } = service;
   const today = localDate(useNow(), timeZone);
-  const overdue = dueDate !== null && dueDate < today;
+  const overdue = dueDate !== null && isOverdue(dueDate, today);
   return (
     <SectionCard testID="balance">
       <Column gap="none">
