@@ -70,6 +70,7 @@ export class Assembler {
     const count = this.waiting.length - (isLast ? 0 : LOOK_AHEAD);
     return this.waiting.splice(0, count).map(group => {
       this.byKey.delete(group.key);
+      if (this.latest === group) this.latest = undefined;
       try {
         return { line: group.rows[0].line, record: this.assemble(group) };
       } catch (error) {
