@@ -13,7 +13,11 @@ const reader: Reader = {
   serviceName: 'Home',
   sentAt: noon,
 };
-const hours = { interruptionId, startsAt: noon + HOUR, endsAt: noon + 3 * HOUR };
+const hours = {
+  interruptionId,
+  startsAt: noon + HOUR,
+  endsAt: noon + 3 * HOUR,
+};
 const cut: NoticeFacts = { kind: 'cutAnnounced', ...hours };
 const fault = {
   kind: 'faultPublished',
@@ -62,7 +66,11 @@ describe('wording', () => {
       'Tuesday 20 Jul, 00:30–00:45 (15 min)',
     ],
   ])('a cut in %s from %s', (timeZone, start, end, words) => {
-    const facts = { ...cut, startsAt: Date.parse(start), endsAt: Date.parse(end) };
+    const facts = {
+      ...cut,
+      startsAt: Date.parse(start),
+      endsAt: Date.parse(end),
+    };
     expect(wordNotice(facts, { ...reader, timeZone }).body).toBe(
       `The power will be off on ${words}.`,
     );
@@ -94,7 +102,10 @@ describe('wording', () => {
       const isBack = /back|restor|volvi|restablec|repuest/i;
       const words = (anotherContinues: boolean) =>
         JSON.stringify(
-          wordNotice({ ...restored, anotherContinues }, { ...reader, language }),
+          wordNotice(
+            { ...restored, anotherContinues },
+            { ...reader, language },
+          ),
         );
       expect(words(false)).toMatch(isBack);
       expect(words(true)).not.toMatch(isBack);
@@ -130,7 +141,10 @@ describe('a waiting letter', () => {
 
   test('of a fault says how it stands, and nothing once it has ended', () => {
     const mail = (...later: NoticeFacts[]) =>
-      factsToMail({ ...letter, facts: { ...fault, possible: true }, later }, noon);
+      factsToMail(
+        { ...letter, facts: { ...fault, possible: true }, later },
+        noon,
+      );
     const estimatedRestore = noon + HOUR;
     expect(
       mail(

@@ -1,5 +1,5 @@
 // What happens to an inbox when a link or an account ends. The inbox's lock makes
-// each wait for a fan-out that may still be writing to the link as it was.
+// each wait for a delivery under way, whose rows it could not see yet.
 import { randomUUID } from 'node:crypto';
 import { serviceName } from '@electricity-bill/domain/services/name';
 import { and, eq, sql } from 'drizzle-orm';

@@ -1,5 +1,8 @@
 // Each serves all of an instance's streams at once.
+import { or, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
+import { array, rows } from '../infra/database/sql';
+import { concernedBy } from '../supply/membership';
 import { type Item, ITEM_COLUMNS, ITEM_JOINS } from './items';
 
 export const REPLAY_PAGE = 100;
@@ -68,14 +71,17 @@ export async function endedSessions(
   return found.map(row => row.hash);
 }
 
+/** The links of these users that any of the interruptions concerns. */
 export function linksInArea(
-  context: Context,
-  _interruptionIds: string[],
+  { db }: Context,
+  interruptionIds: string[],
   userIds: number[],
 ): Promise<{ userId: number; serviceNumber: string }[]> {
-  return context.prepared(
-    'links-in-area',
-    'select user_id as "userId", service_number as "serviceNumber" from links where user_id = any($1::int[])',
-    [userIds],
+  return rows(
+    db,
+    sql`
+      select l.user_id as "userId", service_number as "serviceNumber"
+      from links l join services s using (service_number)
+      where l.user_id = any(${array(userIds, 'int')}) and ${or(...interruptionIds.map(concernedBy))}`,
   );
 }

@@ -6,7 +6,12 @@ import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { POSTGRES } from '../../support/database';
 import type { Customer } from '../../support/driver';
-import { general, openStream, startTwin, tell } from '../../support/notifications';
+import {
+  general,
+  openStream,
+  startTwin,
+  tell,
+} from '../../support/notifications';
 import { useWorld } from '../../support/useWorld';
 
 const world = await useWorld();
@@ -20,7 +25,11 @@ function cut(interruptionId: string, startsIn = 3 * DAY) {
 }
 
 const fault = (interruptionId: string) =>
-  ({ kind: 'faultPublished', interruptionId, startsAt: context.now() }) as const;
+  ({
+    kind: 'faultPublished',
+    interruptionId,
+    startsAt: context.now(),
+  }) as const;
 
 async function headlines({ email }: Customer) {
   return (await world.mailTo(email))
@@ -43,7 +52,9 @@ test("a cut's notices are mailed by preference, as plain text", async () => {
     await world.signIn([service]),
     await world.signIn([service]),
   ];
-  await ana.patch(`/services/${service}`, { alias: '<b>Casa</b>\nBcc: x@y.cl' });
+  await ana.patch(`/services/${service}`, {
+    alias: '<b>Casa</b>\nBcc: x@y.cl',
+  });
   await noMail.patch('/notifications/preferences', { email: false });
   await noCuts.patch('/notifications/preferences', {
     types: { scheduledCut: false },
@@ -83,7 +94,8 @@ test('a running fault is mailed after 5 minutes to whoever has not collected it'
   });
   await synced.get('/notifications');
   await unseen.get('/notifications?collect=false');
-  for (const stream of streams) await stream.until(3).then(() => stream.close());
+  for (const stream of streams)
+    await stream.until(3).then(() => stream.close());
 
   await world.advanceClock(4 * MINUTE);
   expect(await headlines(away)).toEqual([]);
