@@ -12,15 +12,12 @@ function draw(services) {
   if (services.length === 0)
     return [element('p', {}, 'This sandbox started with no demo data.')];
   return [
-    ...services.map(({ serviceNumber, story, commune }) =>
-      row(
-        copyButton(serviceNumber),
-        `${STORIES[story] ?? story}, in ${commune}`,
-      ),
+    ...services.map(({ serviceNumber, story }) =>
+      row(copyButton(serviceNumber), STORIES[story] ?? story),
     ),
     row(
       copyButton(services[0].holderId),
-      element('strong', {}, 'The holder’s RUT, for all of them'),
+      element('strong', {}, 'The holder’s RUT'),
     ),
   ];
 }
