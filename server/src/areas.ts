@@ -6,6 +6,7 @@ import { notifications } from './notifications/area';
 import { offices } from './offices/area';
 import { operations } from './operations/area';
 import { payments } from './payments/area';
+import { pdf } from './pdf/area';
 import { reports } from './reports/area';
 import { services } from './services/area';
 import { supply } from './supply/area';
@@ -15,6 +16,7 @@ export const AREAS: Area[] = [
   services,
   payments,
   billing,
+  pdf,
   supply,
   notifications,
   reports,

@@ -70,7 +70,7 @@ export class Driver {
 
   async latestCode(email: string) {
     const [mail] = await this.mailTo(email);
-    return /\b\d{6}\b/.exec(mail.text)![0];
+    return /\b\d{6}\b/.exec(mail!.text)![0];
   }
 
   /** A signed-in customer with these services linked. */

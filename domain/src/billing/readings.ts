@@ -127,6 +127,20 @@ export function kwhPerDay(
   return kwh > 0 && days ? kwh / days : undefined;
 }
 
+/** A catch-up has none: its kWh belong partly to the months that it corrects. */
+export function dailyUse(
+  bill: BillRecord & { catchUp?: CatchUp },
+): number | undefined {
+  return bill.catchUp ? undefined : kwhPerDay(bill.kwh, billedDays(bill));
+}
+
+/** Real readings can leave a catch-up with nothing more to bill. Any other 0 kWh is "no reading". */
+export function hasNoReading(
+  bill: BillRecord & { catchUp?: CatchUp },
+): boolean {
+  return bill.kwh === 0 && !bill.catchUp;
+}
+
 /** From this many days on, a bill is said to cover more than one month. */
 const LONG_PERIOD_DAYS = 50;
 

@@ -1,0 +1,92 @@
+import { historyStrip } from '@electricity-bill/domain/billing/history';
+import type {
+  Bill,
+  MonthOfUse,
+} from '@electricity-bill/domain/billing/schemas';
+import {
+  formatPeriod,
+  shortMonth,
+} from '@electricity-bill/domain/core/dateWords';
+import { formatNumber } from '@electricity-bill/domain/core/numbers';
+import { INK, type Sheet } from './sheet';
+import { addHeading, addNote, type Column } from './table';
+
+const TALLEST_BAR = 72;
+const BAR_GAP = 5;
+const LABEL_SIZE = 7;
+const LABEL_HEIGHT = 11;
+
+/** A bar's label has room for five digits. */
+const LARGEST_KWH_LABEL = 99_999;
+
+function describe({ period, kwh, estimated }: MonthOfUse): string {
+  const use = kwh === 0 ? 'sin lectura' : `${formatNumber(kwh)} kWh`;
+  return `${formatPeriod(period, 'es')}: ${use}${estimated ? ', estimado' : ''}`;
+}
+
+export function addChart(
+  sheet: Sheet,
+  bill: Bill,
+  column: Column,
+  accent: string,
+): void {
+  const { history } = bill;
+  const inMwh = history.some(month => month.kwh > LARGEST_KWH_LABEL);
+  addHeading(sheet, `Consumo de 13 meses (${inMwh ? 'MWh' : 'kWh'})`, column);
+  const months = historyStrip(bill.period, history);
+  const step = column.width / months.length;
+  const base = sheet.y + LABEL_HEIGHT + TALLEST_BAR;
+
+  const draw = (): void => {
+    months.forEach(({ period, kwh, estimated, share }, index) => {
+      const current = period === bill.period;
+      const x = column.x + index * step;
+      const label = (text: string, y: number): void => {
+        const style = {
+          x: x - step / 2,
+          width: 2 * step,
+          size: LABEL_SIZE,
+          bold: current,
+        };
+        sheet.print(
+          sheet.set(text, {
+            ...style,
+            align: 'center',
+            colour: current ? INK.text : INK.quiet,
+          }),
+          y,
+        );
+      };
+      label(shortMonth(period, 'es'), base + 2);
+      if (kwh === undefined) return;
+      const height = share * TALLEST_BAR;
+      label(
+        kwh === 0 ? 's/l' : formatNumber(inMwh ? kwh / 1000 : kwh, 0),
+        base - height - LABEL_HEIGHT,
+      );
+      const bar = [
+        x + BAR_GAP / 2,
+        base - height,
+        step - BAR_GAP,
+        height,
+      ] as const;
+      if (estimated) sheet.outline(...bar, current ? accent : INK.quiet);
+      else sheet.box(...bar, current ? accent : INK.bar);
+    });
+    sheet.box(column.x, base, column.width, 0.7, INK.rule);
+  };
+  sheet
+    .open(sheet.root, 'Figure', {
+      alt: `Consumo mensual. ${history.map(describe).join('; ')}.`,
+    })
+    .add(draw)
+    .end();
+  sheet.y = base + LABEL_HEIGHT + 2;
+
+  const key = [
+    history.some(month => month.estimated) &&
+      'Barra sin relleno: consumo estimado.',
+    history.some(month => month.kwh === 0) && 's/l: sin lectura.',
+  ].filter(Boolean);
+  if (key.length > 0) addNote(sheet, key.join(' '), column);
+}

@@ -1,0 +1,218 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import { create, type Font } from 'fontkit';
+import PDFDocument from 'pdfkit';
+
+const { resolve } = createRequire(import.meta.url);
+
+export const FONT_FILES = {
+  regular: resolve(
+    '@expo-google-fonts/source-sans-3/400Regular/SourceSans3_400Regular.ttf',
+  ),
+  bold: resolve(
+    '@expo-google-fonts/source-sans-3/600SemiBold/SourceSans3_600SemiBold.ttf',
+  ),
+};
+
+// Parsing a typeface takes longer than drawing a bill, so every document shares one.
+const FONTS = {
+  regular: create(readFileSync(FONT_FILES.regular)) as Font,
+  bold: create(readFileSync(FONT_FILES.bold)) as Font,
+};
+
+/** Letter paper, which Chile uses, in points. */
+export const PAGE = {
+  width: 612,
+  height: 792,
+  left: 48,
+  right: 564,
+  top: 48,
+  bottom: 728,
+};
+export const FULL_WIDTH = PAGE.right - PAGE.left;
+export const INK = {
+  text: '#222222',
+  quiet: '#5f6368',
+  rule: '#d5dae0',
+  tint: '#f3f5f8',
+  bar: '#b8c0ca',
+};
+
+const LINE_HEIGHT = 1.3;
+const MISSING_GLYPH = '□';
+
+export type Tag = PDFKit.PDFStructureElement;
+
+export interface TextStyle {
+  x: number;
+  width: number;
+  size: number;
+  bold?: boolean;
+  colour?: string;
+  align?: 'left' | 'right' | 'center';
+}
+
+/** Text broken into the lines of its column. */
+export interface Block {
+  style: TextStyle;
+  lines: string[];
+  height: number;
+}
+
+function drawable(text: string): string {
+  return text.replace(/[^ -~]/gu, character =>
+    FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0)!)
+      ? character
+      : MISSING_GLYPH,
+  );
+}
+
+/** A tagged document, filled from the top down. */
+export class Sheet {
+  readonly root: Tag;
+  y = PAGE.top;
+  private readonly document: PDFKit.PDFDocument;
+
+  constructor(info: PDFKit.DocumentInfo) {
+    this.document = new PDFDocument({
+      size: [PAGE.width, PAGE.height],
+      margin: 0,
+      font: '',
+      pdfVersion: '1.7',
+      tagged: true,
+      lang: 'es-CL',
+      displayTitle: true,
+      bufferPages: true,
+      info,
+    });
+    this.root = this.document.struct('Document');
+    this.document.addStructure(this.root);
+  }
+
+  /** Adds an element to the reading order. */
+  open(
+    parent: Tag,
+    type: string,
+    options?: { alt?: string; scope?: 'Row' | 'Column' },
+  ): Tag {
+    const tag = this.document.struct(type, options);
+    parent.add(tag);
+    return tag;
+  }
+
+  /** Starts a new page unless this much still fits, and says whether it did. */
+  makeRoom(height: number): boolean {
+    if (this.y + height <= PAGE.bottom) return false;
+    this.document.addPage();
+    this.y = PAGE.top;
+    return true;
+  }
+
+  private widthOf(text: string, { size, bold }: TextStyle): number {
+    // pdfkit takes a parsed font, though its published types do not say so.
+    const font = FONTS[bold ? 'bold' : 'regular'] as unknown as Buffer;
+    return this.document.font(font, size).widthOfString(drawable(text));
+  }
+
+  /** Wraps here rather than in pdfkit, so that a row's height is known before it is drawn. */
+  set(text: string, style: TextStyle): Block {
+    const lines = [''];
+    let used = 0;
+    const plain = text.normalize().replace(/[\s\p{Cc}]+/gu, ' ');
+    for (const word of plain.split(/(?<= )/)) {
+      const fitsOnALine = this.widthOf(word, style) <= style.width;
+      for (const piece of fitsOnALine ? [word] : word) {
+        const width = this.widthOf(piece, style);
+        if (used > 0 && used + width > style.width) {
+          lines.push('');
+          used = 0;
+        }
+        lines[lines.length - 1] += piece;
+        used += width;
+      }
+    }
+    return { style, lines, height: lines.length * style.size * LINE_HEIGHT };
+  }
+
+  /** Draws in the current marking. A character that the typeface lacks can still be copied. */
+  print({ style, lines }: Block, y: number): void {
+    const { document } = this;
+    document.fillColor(style.colour ?? INK.text);
+    lines.forEach((line, index) => {
+      const spare = style.width - this.widthOf(line, style);
+      const indent = { left: 0, center: spare / 2, right: spare }[
+        style.align ?? 'left'
+      ];
+      const shown = drawable(line);
+      if (shown !== line) document.markContent('Span', { actual: line });
+      document.text(
+        shown,
+        style.x + indent,
+        y + index * style.size * LINE_HEIGHT,
+        { lineBreak: false },
+      );
+      if (shown !== line) document.endMarkedContent();
+    });
+  }
+
+  /** Draws a block as the content of a new element. */
+  place(
+    parent: Tag,
+    type: string,
+    block: Block,
+    y: number,
+    scope?: 'Row' | 'Column',
+  ): void {
+    this.open(parent, type, { scope })
+      .add(() => this.print(block, y))
+      .end();
+  }
+
+  /** Writes at the cursor, and moves it below. */
+  write(type: string, text: string, style: TextStyle): void {
+    const block = this.set(text, style);
+    this.makeRoom(block.height);
+    this.place(this.root, type, block, this.y);
+    this.y += block.height;
+  }
+
+  box(
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+    colour: string,
+  ): void {
+    this.document.rect(x, y, width, height).fill(colour);
+  }
+
+  outline(
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+    colour: string,
+  ): void {
+    this.document.rect(x, y, width, height).lineWidth(0.8).stroke(colour);
+  }
+
+  /** Draws what a screen reader should pass over. */
+  decorate(draw: () => void): void {
+    this.document.markContent('Artifact');
+    draw();
+    this.document.endMarkedContent();
+  }
+
+  /** Decorates every page, now that their number is known, and gives the file. */
+  finish(decoratePage: (page: number, pages: number) => void): Promise<Buffer> {
+    const { count } = this.document.bufferedPageRange();
+    for (let page = 1; page <= count; page++) {
+      this.document.switchToPage(page - 1);
+      this.decorate(() => decoratePage(page, count));
+    }
+    this.root.end();
+    this.document.end();
+    return buffer(this.document);
+  }
+}

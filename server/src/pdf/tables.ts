@@ -1,0 +1,14 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+/** A PDF that the company uploaded, with the bill and the holder that it was made for. */
+export const companyPdfs = pgTable('company_pdfs', {
+  billId: text().primaryKey(),
+  /** Names the file. Each upload has a new one, so a file is never overwritten while it is read. */
+  version: uuid().notNull(),
+  recordHash: text().notNull(),
+  holderIdHash: text().notNull(),
+});
+
+export function fileKey(version: string): string {
+  return `bills/${version}.pdf`;
+}

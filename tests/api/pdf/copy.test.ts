@@ -1,0 +1,109 @@
+import { expect, it } from 'vitest';
+import { aBill } from '../../support/bills';
+import {
+  arrearsBill,
+  fullBills,
+  januaryBill,
+} from '../../support/householdBills';
+import { readPdf } from '../../support/pdf';
+import { useWorld } from '../../support/useWorld';
+
+const world = await useWorld();
+
+/** The made PDF of the last of a new service's bills. */
+async function copyOf(billsFor: (serviceNumber: string) => { id: string }[]) {
+  const serviceNumber = await world.addService();
+  const bills = billsFor(serviceNumber);
+  await world.load('bills', bills);
+  const customer = await world.signIn([serviceNumber]);
+  const reply = await customer.send(
+    'GET',
+    `/bills/${encodeURIComponent(bills.at(-1)!.id)}/pdf`,
+  );
+  expect(reply.status).toBe(200);
+  return { serviceNumber, reply, ...(await readPdf(reply.bytes)) };
+}
+
+it('gives a household bill as one page of tagged text that says it is a copy', async () => {
+  const { serviceNumber, reply, pages, text, tags } = await copyOf(number => [
+    januaryBill(number),
+  ]);
+  expect(reply.headers.get('content-type')).toBe('application/pdf');
+  expect(reply.headers.get('content-disposition')).toBe(
+    `inline; filename="boleta-${serviceNumber}-2026-01.pdf"`,
+  );
+  expect(pages).toHaveLength(1);
+  for (const words of [
+    'Luz de Prueba',
+    serviceNumber,
+    'Los Notros 45, Valdivia',
+    'Vence el 17 feb 2026',
+    '51.051 − 50.546 = 505',
+    'Energía $121.352',
+    'Cargo Fondo de Estabilización Ley 21.472 $1.049',
+    'Cargo fijo $708',
+    'Total del período $122.060',
+    'IVA incluido en los cargos: neto $101.327, IVA (19%) $19.252, exento $1.481',
+    'Copia informativa',
+  ])
+    expect(text).toContain(words);
+  for (const role of ['H1', 'Table', 'TH', 'Figure'])
+    expect(tags).toContain(`"role":"${role}"`);
+  expect(tags).toContain('enero 2026: 505 kWh');
+});
+
+it('keeps the previous balance apart from the period', async () => {
+  const { text } = await copyOf(number => [arrearsBill(number)]);
+  for (const words of [
+    'Energía $94.924',
+    'Cargo fijo $1.655',
+    'Otros cargos y abonos $62.421',
+    'mes actual -$17',
+    'Total del período $159.000 Saldo anterior, de boletas previas $243.500 Total con saldo anterior $402.500',
+  ])
+    expect(text).toContain(words);
+});
+
+it('shows how a catch-up comes to its kWh', async () => {
+  const { text } = await copyOf(number => {
+    const [first, second, third] = fullBills(number, '2026-01', 3);
+    return [
+      { ...first, readingKind: 'estimated' },
+      { ...second, readingKind: 'estimated' },
+      { ...third, readingPrev: first.readingPrev },
+    ];
+  });
+  expect(text).toContain(
+    'corrige el consumo estimado de enero 2026 y febrero 2026',
+  );
+  expect(text).toContain('Ya cobrado por estimación -539 kWh');
+});
+
+it('runs over as many pages as the lines need, and loses none', async () => {
+  const lines = Array.from({ length: 150 }, (_, index) => ({
+    label: `Cargo ${index} ${'largo '.repeat(index % 30)}fin`,
+    amountClp: 1000 + index,
+  }));
+  const { pages, text } = await copyOf(number => [
+    aBill(number, '2026-01', { lines }),
+  ]);
+  expect(pages.length).toBeGreaterThan(3);
+  expect(pages.at(-1)).toContain(`Página ${pages.length} de ${pages.length}`);
+  expect(pages.at(-1)).toContain('Total del período $161.175');
+  for (const { label } of lines) expect(text).toContain(label);
+});
+
+it("keeps any label's characters as text, whatever earlier copies used", async () => {
+  const withLabel = (label: string) =>
+    copyOf(number => [
+      aBill(number, '2026-01', {
+        id: `${number} "ñ"/%`,
+        lines: [{ label, amountClp: 1 }],
+      }),
+    ]);
+  // These letters are drawn from parts that the next label uses as letters of their own.
+  await withLabel('Ŵ ŷ Ÿ Ķ ẅ Ž ﬁ');
+  const label = 'W y Y K w Z fijo ´ ¨ (a) \\ <b> “€” → Ωμέγα Жук';
+  expect((await withLabel(label)).text).toContain(label);
+  expect((await withLabel('Luz\n\t电 😀')).text).toMatch(/Luz (□ □|电 😀) \$1/);
+});

@@ -1,0 +1,32 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+// The app's pdf.js needs a newer Node than the project does.
+import { getDocumentProxy } from 'unpdf';
+
+/** A PDF as a company might upload it, with one page for each text. */
+export function companyPdf(...pages: string[]) {
+  const document = new PDFDocument({ autoFirstPage: false });
+  for (const text of pages) document.addPage().text(text);
+  document.end();
+  return buffer(document);
+}
+
+/** Each page's text with single spaces, and the roles of the tags on the first. */
+export async function readPdf(bytes: Buffer) {
+  const document = await getDocumentProxy(new Uint8Array(bytes));
+  const pages: string[] = [];
+  for (let number = 1; number <= document.numPages; number++) {
+    const { items } = await (await document.getPage(number)).getTextContent();
+    pages.push(
+      items
+        .map((item: any) => item.str)
+        .join(' ')
+        .replace(/\s+/g, ' '),
+    );
+  }
+  const tags = JSON.stringify(
+    await (await document.getPage(1)).getStructTree(),
+  );
+  await document.loadingTask.destroy();
+  return { pages, text: pages.join(' '), tags };
+}
