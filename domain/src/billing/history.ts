@@ -1,3 +1,5 @@
+import { formatPeriod } from '../core/dateWords';
+import type { Language } from '../core/text';
 import { addMonths } from '../core/time';
 import { tidy } from './readings';
 import type { BillRecord } from './records';
@@ -44,4 +46,16 @@ export function historyStrip(
     const month = history.find(billed => billed.period === slot);
     return { period: slot, ...month, share: (month?.kwh ?? 0) / highest };
   });
+}
+
+/** `enero 2026, febrero 2026 y marzo 2026`. Hermes has no `Intl.ListFormat`. */
+export function formatPeriods(
+  periods: readonly string[],
+  language: Language,
+): string {
+  const names = periods.map(period => formatPeriod(period, language));
+  const last = names.splice(-1);
+  return [names.join(', '), ...last]
+    .filter(Boolean)
+    .join(language === 'es' ? ' y ' : ' and ');
 }

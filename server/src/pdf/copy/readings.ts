@@ -1,3 +1,4 @@
+import { formatPeriods } from '@electricity-bill/domain/billing/history';
 import {
   alreadyBilledKwh,
   billedDays,
@@ -8,10 +9,7 @@ import {
   meteringOf,
 } from '@electricity-bill/domain/billing/readings';
 import type { Bill } from '@electricity-bill/domain/billing/schemas';
-import {
-  formatDate,
-  formatPeriod,
-} from '@electricity-bill/domain/core/dateWords';
+import { formatDate } from '@electricity-bill/domain/core/dateWords';
 import { formatNumber } from '@electricity-bill/domain/core/numbers';
 import type { Sheet } from './sheet';
 import { addFacts, addHeading, addNote, type Column, type Fact } from './table';
@@ -53,14 +51,11 @@ function meterFacts(bill: Bill): Fact[] {
 }
 
 function notes(bill: Bill): string[] {
-  const corrected = bill.catchUp?.periods.map(period =>
-    formatPeriod(period, 'es'),
-  );
+  const corrected = bill.catchUp && formatPeriods(bill.catchUp.periods, 'es');
   return [
     bill.readingKind === 'estimated' &&
       'El consumo es estimado. Se corregirá con la próxima lectura real.',
-    corrected &&
-      `Esta lectura corrige el consumo estimado de ${new Intl.ListFormat('es').format(corrected)}.`,
+    corrected && `Esta lectura corrige el consumo estimado de ${corrected}.`,
     bill.meterChange && 'El medidor se cambió durante este período.',
     meteringOf(bill)?.runs.some(run => run.rolledOverAt) &&
       'El medidor llegó a su último número y volvió a cero.',
