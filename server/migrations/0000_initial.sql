@@ -182,6 +182,13 @@ CREATE TABLE "card_payments" (
 	CONSTRAINT "card_payments_gatewayToken_unique" UNIQUE("gateway_token")
 );
 --> statement-breakpoint
+CREATE TABLE "company_pdfs" (
+	"bill_id" text PRIMARY KEY NOT NULL,
+	"version" uuid NOT NULL,
+	"record_hash" text NOT NULL,
+	"holder_id_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "report_sweeps" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "report_sweeps_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
 );
