@@ -26,10 +26,7 @@ export function GatewayPage({ url, onClose }: Props): ReactNode {
     if (!opened) return onClose('windowBlocked');
     if (!opened.closed) opened.location.replace(url);
     const timer = setInterval(() => opened.closed && onClose(), CHECK_EVERY);
-    return () => {
-      clearInterval(timer);
-      opened.close();
-    };
+    return () => clearInterval(timer);
   }, [url, onClose]);
   return null;
 }

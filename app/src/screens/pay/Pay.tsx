@@ -11,6 +11,7 @@ import { serviceName } from '@electricity-bill/domain/services/name';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { failureCode } from '../../api/errors';
 import { createPayment, payablesQuery } from '../../api/payments';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -71,7 +72,9 @@ export default function Pay({ route }: ScreenProps<'Pay'>): ReactNode {
     creation.mutate(chosen.map(({ id }) => id));
   }
 
-  const failure = query.error ?? creation.error;
+  // A lock needs no error: the refreshed list shows what holds the bills.
+  const locked = failureCode(creation.error) === 'BILL_LOCKED';
+  const failure = query.error ?? (locked ? null : creation.error);
   const problem = online ? failure && errorMessage(failure) : t('offline');
   const footer = unfinished ? (
     <Button label={t('seePayment')} onPress={() => showResult(unfinished)} />

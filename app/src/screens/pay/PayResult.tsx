@@ -8,8 +8,8 @@ import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useService } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { GatewayPage, releaseGatewayPage } from '../../platform/GatewayPage';
-import { endVisit, useGatewayVisit } from './gatewayVisit';
+import { GatewayPage } from '../../platform/GatewayPage';
+import { endVisit, endVisitOf, useGatewayVisit } from './gatewayVisit';
 import { Outcome } from './Outcome';
 import { Receipt } from './Receipt';
 import { ResultActions } from './ResultActions';
@@ -26,7 +26,9 @@ export default function PayResult({
   const finished = payment !== undefined && !isUnfinished(payment.state);
 
   useEffect(() => {
-    if (finished) markResultSeen(payment);
+    if (!finished) return;
+    markResultSeen(payment);
+    endVisitOf(payment.id);
   }, [finished, payment]);
 
   // The gateway's page has just closed, so the result is probably in.
@@ -34,13 +36,7 @@ export default function PayResult({
     if (!atGateway) refetch();
   }, [atGateway, refetch]);
 
-  useEffect(
-    () => () => {
-      endVisit();
-      releaseGatewayPage();
-    },
-    [],
-  );
+  useEffect(() => () => endVisitOf(paymentId), [paymentId]);
 
   return (
     <Page

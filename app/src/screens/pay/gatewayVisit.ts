@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { showToast } from '../../components/overlays';
 import { payStrings } from '../../i18n/pay';
+import { releaseGatewayPage } from '../../platform/GatewayPage';
 
 /** Whose gateway page is open. It is no route param, since a link or a reload must not open one. */
 export const useGatewayVisit = create<{ paymentId?: string }>(() => ({}));
@@ -11,5 +12,10 @@ export function startVisit(paymentId: string): void {
 
 export function endVisit(problem?: 'pageFailed' | 'windowBlocked'): void {
   useGatewayVisit.setState({ paymentId: undefined });
+  releaseGatewayPage();
   if (problem) showToast(payStrings.t(problem), 'warning');
+}
+
+export function endVisitOf(paymentId: string): void {
+  if (useGatewayVisit.getState().paymentId === paymentId) endVisit();
 }
