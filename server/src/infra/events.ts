@@ -29,7 +29,7 @@ export interface Events {
   accountDeleted: { userId: number };
   /** These services were just imported, or given another commune or feeder. */
   servicesMoved: ServiceMove[];
-  /** Power is back, in all of the interruption's area or in a part. */
+  /** An interruption was restored, wholly or in part, or cancelled. */
   supplyRestored: { interruptionId: string };
 }
 

@@ -112,8 +112,10 @@ export function cancelInterruption(
   return context.db.transaction(async tx => {
     const before = await requireForUpdate(tx, id);
     const now = context.now();
-    return isClosed(before)
-      ? replyFor(before, false)
-      : close(tx, before, 'cancelled', now, now);
+    if (isClosed(before)) return replyFor(before, false);
+    const reply = await close(tx, before, 'cancelled', now, now);
+    // An earlier restoration may now be the last word for its services.
+    await emit(context, tx, 'supplyRestored', { interruptionId: id });
+    return reply;
   });
 }
