@@ -9,7 +9,14 @@ import {
 import { COLLECTION_WAIT } from '@electricity-bill/domain/notifications/limits';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
-import { array, type Db, lock, notify, rows } from '../infra/database/sql';
+import {
+  array,
+  type Db,
+  isUniqueViolation,
+  lock,
+  notify,
+  rows,
+} from '../infra/database/sql';
 import { mailings } from './tables';
 
 /** Carries the newest inbox id to every instance. */
@@ -51,16 +58,20 @@ async function storeNotices(
 }
 
 async function fill(tx: Db, addressed: SQL, now: number): Promise<Filled> {
-  const [filled] = await rows<Filled>(
-    tx,
-    sql`
-      with added as (
-        insert into inbox (user_id, service_number, notice_id, sent_at)
-        select user_id, service_number, notice_id, ${toIso(now)}::timestamptz from (${addressed}) addressed
-        on conflict (user_id, notice_id, service_number) do nothing
-        returning id)
-      select count(*) as count, min(id) as "firstId", max(id) as "lastId" from added`,
-  );
+  const insert = (onConflict: SQL): SQL => sql`
+    with added as (
+      insert into inbox (user_id, service_number, notice_id, sent_at)
+      select user_id, service_number, notice_id, ${toIso(now)}::timestamptz from (${addressed}) addressed
+      ${onConflict}
+      returning id)
+    select count(*) as count, min(id) as "firstId", max(id) as "lastId" from added`;
+  // `on conflict` doubles the cost of every row and a repeat is rare, so the first try goes without.
+  const [filled] = await tx
+    .transaction(savepoint => rows<Filled>(savepoint, insert(sql``)))
+    .catch((error: unknown) => {
+      if (!isUniqueViolation(error)) throw error;
+      return rows<Filled>(tx, insert(sql`on conflict do nothing`));
+    });
   if (filled!.count > 0) await notify(tx, INBOX_GREW, String(filled!.lastId));
   return filled!;
 }

@@ -19,7 +19,6 @@ import {
 
 const IDS_PER_PASS = 50_000;
 const STREAMS_PER_REPLAY = 500;
-const INTERRUPTIONS_PER_SIGNAL = 5;
 
 /**
  * Feeds this instance's streams from the inbox table. What instances tell each other is only a hint
@@ -130,8 +129,7 @@ export class Hub {
     if (this.#position < this.#head) await this.#sendNew();
     if (this.#behind.size > 0) await this.#replay();
     if (this.#changedInterruptions.size > 0) await this.#signalSupply();
-    const waiting = this.#behind.size + this.#changedInterruptions.size;
-    if (waiting > 0 || this.#position < this.#head) this.#wake();
+    if (this.#behind.size > 0 || this.#position < this.#head) this.#wake();
   }
 
   async #endDeadSessions(): Promise<void> {
@@ -194,14 +192,11 @@ export class Hub {
   }
 
   async #signalSupply(): Promise<void> {
-    const changed = [...this.#changedInterruptions].slice(
-      0,
-      INTERRUPTIONS_PER_SIGNAL,
-    );
+    const changed = [...this.#changedInterruptions];
     const watchers = this.streams.all().filter(stream => stream.watches);
     const userIds = watchers.map(stream => stream.userId);
     // Struck off first, since the same interruption may change again during the query.
-    for (const id of changed) this.#changedInterruptions.delete(id);
+    this.#changedInterruptions.clear();
     if (userIds.length === 0) return;
     const affected = await linksInArea(this.#context, changed, userIds).catch(
       (error: unknown) => {

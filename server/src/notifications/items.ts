@@ -34,13 +34,18 @@ export const ITEM_COLUMNS = `
   l.user_id is not null as linked, case when l.user_id is null then i.former_name else l.alias end as alias,
   s.address, s.time_zone as "timeZone"`;
 
-/** Follows a selection of inbox rows named `i`. */
+/**
+ * Follows a selection of inbox rows named `i`. `offset 0` keeps each join a probe by index:
+ * for a few thousand rows the planner would rather read all the millions of users.
+ */
 export const ITEM_JOINS = `
-  join notices n on n.id = i.notice_id
-  join users u on u.id = i.user_id
-  join services s on s.service_number = i.service_number
-  left join links l on l.user_id = i.user_id and l.service_number = i.service_number
-  left join notification_preferences p on p.user_id = i.user_id`;
+  cross join lateral (select facts from notices where id = i.notice_id offset 0) n
+  cross join lateral (select email, language from users where id = i.user_id offset 0) u
+  cross join lateral (
+    select address, time_zone, company from services where service_number = i.service_number offset 0) s
+  left join lateral (
+    select user_id, alias from links where user_id = i.user_id and service_number = i.service_number offset 0) l on true
+  left join lateral (select muted, email from notification_preferences where user_id = i.user_id offset 0) p on true`;
 
 export function readerOf(item: Item): Reader {
   const { language, timeZone, sentAt } = item;

@@ -1,5 +1,5 @@
 // Each serves all of an instance's streams at once.
-import { or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
 import { array, rows } from '../infra/database/sql';
 import { concernedBy } from '../supply/membership';
@@ -80,8 +80,10 @@ export function linksInArea(
   return rows(
     db,
     sql`
-      select l.user_id as "userId", service_number as "serviceNumber"
-      from links l join services s using (service_number)
-      where l.user_id = any(${array(userIds, 'int')}) and ${or(...interruptionIds.map(concernedBy))}`,
+      select user_id as "userId", l.service_number as "serviceNumber"
+      from (select distinct unnest(${array(userIds, 'int')}) as id) connected
+      cross join lateral (select * from links where user_id = connected.id offset 0) l
+      cross join lateral (select * from services where service_number = l.service_number offset 0) s
+      where ${concernedBy(interruptionIds)}`,
   );
 }

@@ -3,6 +3,7 @@
 import { SECOND } from '@electricity-bill/domain/core/time';
 import { CUT_LAPSES_AFTER } from '@electricity-bill/domain/supply/limits';
 import { type SQL, sql } from 'drizzle-orm';
+import { array } from '../infra/database/sql';
 import { SERVICE_KEYS } from './keys';
 
 export function isInside(serial: number, revision: number): string {
@@ -68,11 +69,11 @@ export function lastRestorationOf(since: string, now: string): string {
     where ended.at between ${since} and ${now} and not ${anotherUnderWay('ended.serial', 'ended.at', now)})`;
 }
 
-/** Whether the service is in the interruption's area, or was taken out of it. */
-export function concernedBy(interruptionId: string): SQL {
+/** Whether the service is in the area of any of the interruptions, or was taken out of it. */
+export function concernedBy(interruptionIds: string[]): SQL {
   return sql`exists (
     select from interruption_areas a
-    where a.interruption = (select serial from interruptions where id = ${interruptionId})
+    where a.interruption = any(array(select serial from interruptions where id = any(${array(interruptionIds, 'text')})))
       and a.key = any(${sql.raw(SERVICE_KEYS)})
     offset 0)`;
 }

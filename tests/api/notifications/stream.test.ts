@@ -4,7 +4,10 @@ import type { AddressInfo } from 'node:net';
 import { MAX_STREAMS_PER_USER } from '@electricity-bill/domain/notifications/limits';
 import { hashToken } from '@electricity-bill/server/accounts/sessions';
 import { rows } from '@electricity-bill/server/infra/database/sql';
-import { deliver, deliverBillNotices } from '@electricity-bill/server/notifications/deliver';
+import {
+  deliver,
+  deliverBillNotices,
+} from '@electricity-bill/server/notifications/deliver';
 import { Stream } from '@electricity-bill/server/notifications/stream';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -140,7 +143,9 @@ test('1,000 notices with random disconnects: none lost, none repeated', async ()
   async function write() {
     while (unsent.length > 0) {
       const batch = unsent.splice(0, batches.pop());
-      await context.db.transaction(tx => deliverBillNotices(context, tx, batch));
+      await context.db.transaction(tx =>
+        deliverBillNotices(context, tx, batch),
+      );
       // The embedded database would otherwise finish before the first stream opens.
       await new Promise(setImmediate);
     }

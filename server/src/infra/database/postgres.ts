@@ -88,6 +88,8 @@ export async function openPostgres(
   const config = {
     connectionString: url,
     keepAlive: true,
+    // Compiling takes longer than any of these queries runs.
+    options: '-c jit=off',
     connectionTimeoutMillis: 10 * SECOND,
   };
   await migrateAlone(config);

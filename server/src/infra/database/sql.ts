@@ -43,6 +43,10 @@ export function fromNow(milliseconds: number): SQL {
   return sql`now() + ${milliseconds} * interval '1 millisecond'`;
 }
 
+export function isUniqueViolation(error: unknown): boolean {
+  return (error as { cause?: { code?: string } }).cause?.code === '23505';
+}
+
 /** Tells every instance's listeners, when and if the transaction commits. */
 export async function notify(
   db: Db,
