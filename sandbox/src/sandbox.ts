@@ -13,6 +13,7 @@ import { addControls, settle } from './controls';
 import { DEMO_SERVICES } from './demo/catalogue';
 import { seedDemo } from './demo/seed';
 import { addFaults } from './faults';
+import { openJournal } from './gateway/journal';
 import { addGateway, GATEWAY_PATH } from './gateway/routes';
 import { GatewayStandIn, SANDBOX_MERCHANT } from './gateway/standIn';
 import { MailBox } from './mailBox';
@@ -53,7 +54,12 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   );
   const clock = new MovableClock();
   const mailBox = new MailBox();
-  const gateway = new GatewayStandIn(clock.now);
+  const gateway = new GatewayStandIn(
+    clock.now,
+    chosen.DATA_DIR === 'memory'
+      ? undefined
+      : openJournal(chosen.DATA_DIR, 'gateway.jsonl'),
+  );
   const standIns = readSettings({
     PUBLIC_URL: 'http://127.0.0.1',
     SECRET: SANDBOX_SECRET,

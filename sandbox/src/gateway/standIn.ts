@@ -1,5 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { MINUTE, toIso } from '@electricity-bill/domain/core/time';
+import type { Journal } from './journal';
 
 export const GATEWAY_MODES = [
   'ask',
@@ -57,9 +58,14 @@ export class GatewayStandIn {
   distortion: object = {};
   readonly #transactions = new Map<string, Transaction>();
   readonly #now: () => number;
+  readonly #journal: Journal<Transaction> | undefined;
 
-  constructor(now: () => number) {
+  /** With a journal it outlives a restart of the server, as the real gateway would. */
+  constructor(now: () => number, journal?: Journal<Transaction>) {
     this.#now = now;
+    this.#journal = journal;
+    for (const transaction of journal?.read() ?? [])
+      this.#transactions.set(transaction.token, transaction);
   }
 
   /** Oldest first. */
@@ -94,6 +100,7 @@ export class GatewayStandIn {
     if (this.#transactions.size >= MAX_KEPT)
       this.#transactions.delete(this.#transactions.keys().next().value!);
     this.#transactions.set(transaction.token, transaction);
+    this.#journal?.append(transaction);
     return transaction;
   }
 
@@ -101,6 +108,7 @@ export class GatewayStandIn {
   leaveForm(transaction: Transaction, wanted: Ending): Record<string, string> {
     const late = this.#now() - transaction.createdAt >= FORM_LIFE;
     transaction.ending ??= late ? 'timeOut' : wanted;
+    this.#journal?.append(transaction);
     const { token, ending } = transaction;
     const order = {
       TBK_ORDEN_COMPRA: transaction.buy_order,
@@ -123,6 +131,7 @@ export class GatewayStandIn {
       transaction.status = 'AUTHORIZED';
       transaction.authorizationCode = String(randomInt(100_000, 1_000_000));
     }
+    this.#journal?.append(transaction);
     return transaction.status !== 'INITIALIZED';
   }
 
