@@ -31,7 +31,7 @@ export const payStrings = defineStrings('pay', {
     pending: 'Pendiente',
     expired: 'Pago expirado',
     reversed: 'Pago reversado',
-    paidWhy: 'Recibimos tu pago. Gracias.',
+    paidWhy: 'Recibimos tu pago de {{amount}}. Gracias.',
     expiredWhy:
       'Se acabó el tiempo para pagar y no se hizo ningún cobro. Si tu banco muestra una retención, la liberará.',
     declinedWhy:
@@ -94,7 +94,7 @@ export const payStrings = defineStrings('pay', {
     pending: 'Pending',
     expired: 'Payment expired',
     reversed: 'Payment reversed',
-    paidWhy: 'We have received your payment. Thank you.',
+    paidWhy: 'We have received your payment of {{amount}}. Thank you.',
     expiredWhy:
       'The time to pay ran out, and nothing was charged. If your bank shows a hold, it will release it.',
     declinedWhy:

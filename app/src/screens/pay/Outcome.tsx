@@ -1,3 +1,4 @@
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import { localTime, type TimeZone } from '@electricity-bill/domain/core/time';
 import type { Payment } from '@electricity-bill/domain/payments/schemas';
 import type { PaymentState } from '@electricity-bill/domain/payments/states';
@@ -34,7 +35,9 @@ function headlineOf({ state, reversedAt }: Payment): Headline {
 function explain({ payment, atGateway, timeZone }: Props): string {
   const { t } = payStrings;
   const { state, rejection = 'declined', expiresAt = '' } = payment;
-  if (state === 'paid' || state === 'expired') return t(`${state}Why`);
+  if (state === 'paid')
+    return t('paidWhy', { amount: formatPesos(payment.amountClp) });
+  if (state === 'expired') return t('expiredWhy');
   if (state === 'rejected') return t(`${rejection}Why`);
   if (payment.confirming) return t('confirming');
   if (!payment.gatewayUrl) return t('byOther');
