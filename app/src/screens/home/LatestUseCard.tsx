@@ -1,7 +1,13 @@
+import { consumptionOf } from '@electricity-bill/domain/books/consumption';
+import { formatPeriod } from '@electricity-bill/domain/core/dateWords';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { billsQuery } from '../../api/bills';
 import { MenuRow } from '../../components/MenuRow';
+import { describeUse } from '../../i18n/consumption';
 import { homeStrings } from '../../i18n/home';
+import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { openScreen } from '../../navigation/navigate';
 
@@ -11,12 +17,23 @@ export function LatestUseCard({
   service: LinkedService;
 }): ReactNode {
   const t = useStrings(homeStrings);
+  const language = useLanguage();
+  // It only watches the bills that are fetched ahead, so that Home stays one request.
+  const { data: bills = [] } = useInfiniteQuery({
+    ...billsQuery(service.serviceNumber),
+    enabled: false,
+  });
   if (service.lastBilledClp === null) return null;
+  const latest = consumptionOf(bills).periods.pop();
   return (
     <MenuRow
       icon="chart-bar"
       title={t('consumption')}
-      subtitle={t('consumptionHelp')}
+      subtitle={
+        latest
+          ? `${describeUse(latest.kwh)} · ${formatPeriod(latest.period, language)}`
+          : t('consumptionHelp')
+      }
       onPress={() => openScreen('Consumption')}
     />
   );

@@ -1,0 +1,94 @@
+import {
+  CONSUMPTION_PERIODS,
+  consumptionOf,
+  type PeriodOfUse,
+} from '@electricity-bill/domain/books/consumption';
+import { capitalise, formatPeriod } from '@electricity-bill/domain/core/dateWords';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { billsQuery } from '../../api/bills';
+import { queryClient } from '../../api/cache';
+import { SectionCard } from '../../components/Card';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Column } from '../../components/layout';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { ServicePicker } from '../../components/ServicePicker';
+import { EmptyState } from '../../components/states';
+import { WithService } from '../../components/WithService';
+import { consumptionStrings, describeUse } from '../../i18n/consumption';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { UseCard } from './UseCard';
+
+function PeriodList({ periods }: { periods: PeriodOfUse[] }): ReactNode {
+  const t = useStrings(consumptionStrings);
+  const language = useLanguage();
+  return (
+    <SectionCard title={t('byPeriod')} testID="periods">
+      {[...periods].reverse().map(({ period, kwh, amountClp, estimated }) => (
+        <Row
+          key={period}
+          label={capitalise(formatPeriod(period, language))}
+          value={`${describeUse(kwh)} · ${formatPesos(amountClp)}`}
+          note={estimated ? t('estimated') : undefined}
+        />
+      ))}
+    </SectionCard>
+  );
+}
+
+function History({ service }: { service: LinkedService }): ReactNode {
+  const t = useStrings(consumptionStrings);
+  const bills = useInfiniteQuery(billsQuery(service.serviceNumber));
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = bills;
+  const consumption = useMemo(() => consumptionOf(data ?? []), [data]);
+  const { periods } = consumption;
+
+  // A period may have two bills, and then one page of them falls short.
+  const wantsMore =
+    hasNextPage && !isFetching && !isError && periods.length < CONSUMPTION_PERIODS;
+  useEffect(() => {
+    if (wantsMore) fetchNextPage();
+  }, [wantsMore, fetchNextPage]);
+
+  return (
+    <>
+      <Column>
+        <ServicePicker service={service} />
+        <LastUpdated query={bills} />
+      </Column>
+      <Loaded query={bills}>
+        {() =>
+          periods.length === 0 ? (
+            <EmptyState
+              icon="chart-bar"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
+          ) : (
+            <>
+              <UseCard key={service.serviceNumber} consumption={consumption} />
+              <PeriodList periods={periods} />
+            </>
+          )
+        }
+      </Loaded>
+    </>
+  );
+}
+
+export default function Consumption(): ReactNode {
+  const t = useStrings(consumptionStrings);
+  return (
+    <Page
+      title={t('title')}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <WithService>{service => <History service={service} />}</WithService>
+    </Page>
+  );
+}

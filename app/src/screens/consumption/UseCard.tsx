@@ -1,0 +1,63 @@
+import type { Consumption } from '@electricity-bill/domain/books/consumption';
+import { capitalise, formatPeriod } from '@electricity-bill/domain/core/dateWords';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import { useState, type ReactNode } from 'react';
+import { SectionCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Column, Divider, Inline } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { consumptionStrings, describeUse } from '../../i18n/consumption';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { Chart, Legend } from './Chart';
+
+/** The chart, under the values of the period that is picked: at first, the latest. */
+export function UseCard({ consumption }: { consumption: Consumption }): ReactNode {
+  const t = useStrings(consumptionStrings);
+  const language = useLanguage();
+  const [picked, setPicked] = useState<string>();
+  const { periods } = consumption;
+  const last = periods.length - 1;
+  const found = periods.findIndex(({ period }) => period === picked);
+  const index = found < 0 ? last : found;
+  const select = (next: number): void => setPicked(periods[next]?.period);
+  const { period, kwh, amountClp, estimated } = periods[index]!;
+  return (
+    <SectionCard>
+      <Inline gap="xs">
+        <IconButton
+          icon="chevron-left"
+          label={t('earlier')}
+          disabled={index === 0}
+          onPress={() => select(index - 1)}
+        />
+        <Column accessible grow gap="none" aria-live="polite" testID="picked">
+          <Text variant="small" colour="secondary" centred>
+            {capitalise(formatPeriod(period, language))}
+            {estimated && ` · ${t('estimated')}`}
+          </Text>
+          <Text variant="title" centred>
+            {describeUse(kwh)}
+          </Text>
+          <Text variant="small" colour="secondary" centred>
+            {t('billed', { amount: formatPesos(amountClp) })}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-right"
+          label={t('later')}
+          disabled={index === last}
+          onPress={() => select(index + 1)}
+        />
+      </Inline>
+      <Chart consumption={consumption} selected={index} onSelect={select} />
+      <Divider />
+      <Legend {...consumption} />
+      {periods.some(each => each.kwh === 0) && (
+        <Text variant="caption" colour="secondary">
+          {t('noReadingHelp')}
+        </Text>
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,100 @@
+import type { LedgerEntry } from '@electricity-bill/domain/books/schemas';
+import {
+  capitalise,
+  formatDate,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import { localDate, type TimeZone } from '@electricity-bill/domain/core/time';
+import type { Payment } from '@electricity-bill/domain/payments/schemas';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { Inline } from '../../components/layout';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
+import { statementStrings } from '../../i18n/statement';
+import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
+
+export function EntryCard({ entry }: { entry: LedgerEntry }): ReactNode {
+  const t = useStrings(statementStrings);
+  const language = useLanguage();
+  const { cause, amountClp, balanceClp, billId, serviceNumber } = entry;
+  const title = t(
+    cause === 'opening' && amountClp < 0 ? 'openingCredit' : cause,
+    {
+      period: entry.period && formatPeriod(entry.period, language),
+      method: entry.method && capitalise(entry.method),
+    },
+  );
+  const balance = t(balanceClp < 0 ? 'credit' : 'balance');
+  return (
+    <ListCard
+      testID="entry"
+      onPress={
+        billId
+          ? () => openScreen('BillDetail', { billId, serviceNumber })
+          : undefined
+      }
+    >
+      <Inline spread>
+        <Text variant="label">{title}</Text>
+        <Text
+          variant="strong"
+          colour={amountClp < 0 ? 'good' : 'text'}
+          style={styles.figure}
+        >
+          {formatPesos(amountClp)}
+        </Text>
+      </Inline>
+      <Inline spread>
+        <Text variant="small" colour="secondary">
+          {formatDate(entry.date, language)}
+        </Text>
+        <Text variant="small" colour="secondary" style={styles.figure}>
+          {`${balance} ${formatPesos(Math.abs(balanceClp))}`}
+        </Text>
+      </Inline>
+    </ListCard>
+  );
+}
+
+export function PaymentCard({
+  payment,
+  timeZone,
+}: {
+  payment: Payment;
+  timeZone: TimeZone;
+}): ReactNode {
+  const t = useStrings(statementStrings);
+  const language = useLanguage();
+  const { settledAt, createdAt, order, authCode } = payment;
+  const date = localDate(Date.parse(settledAt ?? createdAt), timeZone);
+  return (
+    <ListCard testID="payment">
+      <Inline spread>
+        <Text variant="label">{capitalise(payment.method)}</Text>
+        <Text variant="strong" style={styles.figure}>
+          {formatPesos(payment.amountClp)}
+        </Text>
+      </Inline>
+      <Inline spread>
+        <Text variant="small" colour="secondary">
+          {formatDate(date, language)}
+        </Text>
+        {payment.reversedAt ? (
+          <Pill tone="warning" icon="undo" label={t('reversed')} />
+        ) : (
+          <Pill tone="good" icon="check" label={t('paid')} />
+        )}
+      </Inline>
+      {order ? <Row label={t('order')} value={order} /> : null}
+      {authCode ? <Row label={t('authCode')} value={authCode} /> : null}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { marginLeft: 'auto' } });
