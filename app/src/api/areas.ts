@@ -22,6 +22,7 @@ const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./accountArea'),
   () => import('./queue/queueArea'),
   () => import('./billsArea'),
+  () => import('./statementArea'),
 ];
 
 export function loadAreas(): Promise<Area[]> {

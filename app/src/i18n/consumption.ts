@@ -4,7 +4,8 @@ import { defineStrings } from './strings';
 export const consumptionStrings = defineStrings('consumption', {
   es: {
     title: 'Consumo',
-    chart: 'Gráfico de barras del consumo. Sus cifras están en la lista por período.',
+    chart:
+      'Gráfico de barras del consumo. Sus cifras están en la lista por período.',
     average: 'Promedio',
     highest: 'Más alto',
     noReading: 'Sin lectura',

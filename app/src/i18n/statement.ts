@@ -43,7 +43,8 @@ export const statementStrings = defineStrings('statement', {
     order: 'Order',
     authCode: 'Authorisation code',
     noEntriesTitle: 'No activity yet',
-    noEntriesMessage: 'Your bills and payments will show here, with the balance.',
+    noEntriesMessage:
+      'Your bills and payments will show here, with the balance.',
     noPaymentsTitle: 'No payments yet',
     noPaymentsMessage: 'What you pay in the app or elsewhere will show here.',
   },

@@ -50,6 +50,14 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   // Bills
 
   // Statement and consumption
+  Statement: screen(
+    'statement',
+    () => import('../screens/statement/Statement'),
+  ),
+  Consumption: screen(
+    'consumption',
+    () => import('../screens/consumption/Consumption'),
+  ),
 
   // Supply
 

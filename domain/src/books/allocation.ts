@@ -8,8 +8,9 @@ export interface Debt {
   /** 0 for the oldest. */
   age: number;
   amountClp: number;
-  /** How much of the amount had been charged by the moment that the allocation has reached. */
-  chargedClp: number;
+  /** Its amount at the moment that the allocation has reached, before later corrections. */
+  statedClp: number;
+  issued: boolean;
   paidClp: number;
   settlements: (Settlement & { money: Money })[];
 }
@@ -21,7 +22,7 @@ export interface Money {
 
 /** Puts money against debts as both appear, so that what is settled stays settled. */
 export class Allocation {
-  /** Debts that may have something charged and unpaid, oldest first. */
+  /** Issued debts that may have something unpaid, oldest first. */
   readonly #open: Debt[] = [];
   /** Money that may have something left, in order of arrival. */
   readonly #credit: Money[] = [];
@@ -31,15 +32,25 @@ export class Allocation {
     return sum(this.#credit.map(money => money.leftClp));
   }
 
-  /** The debt's charge moves by `amountClp`. What was later corrected away is never owed. */
-  charge(debt: Debt, amountClp: number, date: string): void {
-    debt.chargedClp += amountClp;
+  issue(debt: Debt, date: string): void {
+    debt.issued = true;
     this.#reopen(debt);
     this.#spendCredit(date);
   }
 
-  /** The named debts come first, in full, even if the payment is dated before their charge. */
+  correct(debt: Debt, byClp: number, date: string): void {
+    debt.statedClp += byClp;
+    this.#reopen(debt);
+    this.#spendCredit(date);
+  }
+
+  /**
+   * The named debts come first, issued or not. Only what is left over goes to their later
+   * growth, so that correcting one of them never reopens another.
+   */
   pay(money: Money, named: Debt[], date: string): void {
+    for (const debt of named)
+      this.#settle(debt, debt.statedClp, money, date, 'payment');
     for (const debt of named)
       this.#settle(debt, debt.amountClp, money, date, 'payment');
     this.#credit.push(money);
@@ -62,6 +73,7 @@ export class Allocation {
   }
 
   #reopen(debt: Debt): void {
+    if (!debt.issued) return;
     const open = this.#open;
     let place = open.length;
     while (place > 0 && open[place - 1]!.age > debt.age) place--;
@@ -72,9 +84,8 @@ export class Allocation {
     while (this.#open.length > 0 && this.#credit.length > 0) {
       const debt = this.#open[0]!;
       const money = this.#credit[0]!;
-      const owedClp = Math.min(debt.chargedClp, debt.amountClp);
       const source = money === arriving ? 'payment' : 'credit';
-      this.#settle(debt, owedClp, money, date, source);
+      this.#settle(debt, debt.statedClp, money, date, source);
       if (money.leftClp === 0) this.#credit.shift();
       else this.#open.shift();
     }
@@ -87,11 +98,16 @@ export class Allocation {
     date: string,
     source: Settlement['source'],
   ): void {
-    const amountClp = Math.min(money.leftClp, upToClp - debt.paidClp);
+    // What a correction later took away was never owed.
+    const owedClp = Math.min(upToClp, debt.amountClp) - debt.paidClp;
+    const amountClp = Math.min(money.leftClp, owedClp);
     if (amountClp <= 0) return;
     money.leftClp -= amountClp;
     debt.paidClp += amountClp;
-    debt.settlements.push({ date, amountClp, source, money });
+    const last = debt.settlements[debt.settlements.length - 1];
+    if (last?.money === money && last.source === source && last.date === date)
+      last.amountClp += amountClp;
+    else debt.settlements.push({ date, amountClp, source, money });
     const settled = this.#settledBy.get(money);
     if (settled) settled.push(debt);
     else this.#settledBy.set(money, [debt]);

@@ -9,6 +9,7 @@ import {
   type BillFact,
   earlierDebtId,
   type Facts,
+  originalAmount,
   type PaymentFact,
 } from './facts';
 import { oldestFirst } from './order';
@@ -51,7 +52,8 @@ function debtsOf(bills: BillFact[], serviceNumber: string): Map<string, Owed> {
       dueDate,
       age: debts.size,
       amountClp: Math.max(0, amountClp),
-      chargedClp: 0,
+      statedClp: bill ? originalAmount(bill) : amountClp,
+      issued: false,
       paidClp: 0,
       settlements: [],
     });
@@ -75,10 +77,10 @@ function allocate(
     const { cause, date, amountClp } = movement;
     if ('bill' in movement) {
       const { bill } = movement;
-      if (bill.amountClp >= 0)
-        allocation.charge(debts.get(bill.id)!, amountClp, date);
-      else if (cause === 'bill')
-        allocation.grantCredit({ leftClp: -bill.amountClp }, date);
+      const debt = debts.get(bill.id)!;
+      if (cause === 'billCorrection') allocation.correct(debt, amountClp, date);
+      else if (bill.amountClp >= 0) allocation.issue(debt, date);
+      else allocation.grantCredit({ leftClp: -bill.amountClp }, date);
     } else if (cause === 'payment') {
       // A corrected payment was always of its right amount, so it counts whole from its date.
       const money = { leftClp: movement.payment.amountClp };
@@ -106,7 +108,7 @@ export function deriveBooks(facts: Facts): Books {
   // Nothing has happened yet, so the opening balance settles nothing and needs no date.
   const allocation = new Allocation();
   const earlierDebt = debts.get(earlierDebtId(facts.serviceNumber));
-  if (earlierDebt) allocation.charge(earlierDebt, openingClp, '');
+  if (earlierDebt) allocation.issue(earlierDebt, '');
   else if (openingClp < 0) allocation.grantCredit({ leftClp: -openingClp }, '');
   allocate(allocation, debts, movements);
 

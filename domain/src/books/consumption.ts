@@ -20,10 +20,7 @@ export interface Consumption {
   highest?: PeriodOfUse;
 }
 
-type Billed = Pick<
-  BillRecord,
-  'period' | 'kwh' | 'amountClp' | 'readingKind'
->;
+type Billed = Pick<BillRecord, 'period' | 'kwh' | 'amountClp' | 'readingKind'>;
 
 /** The last 24 periods of `bills`, which is newest first. Periods with no reading do not count in the average. */
 export function consumptionOf(bills: readonly Billed[]): Consumption {
@@ -37,7 +34,9 @@ export function consumptionOf(bills: readonly Billed[]): Consumption {
       estimated: later?.estimated ?? readingKind === 'estimated',
     });
   }
-  const periods = [...byPeriod.values()].slice(0, CONSUMPTION_PERIODS).reverse();
+  const periods = [...byPeriod.values()]
+    .slice(0, CONSUMPTION_PERIODS)
+    .reverse();
   const read = periods.filter(({ kwh }) => kwh > 0);
   if (read.length === 0) return { periods };
   return {

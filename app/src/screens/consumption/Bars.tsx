@@ -63,13 +63,48 @@ function Mark({
   const { text, warning, secondary, primary } = useColours();
   switch (kind) {
     case 'average':
-      return <Line x1={x - length / 2} x2={x + length / 2} y1={y} y2={y} stroke={text} strokeWidth={1.5} strokeDasharray="5 2" />;
+      return (
+        <Line
+          x1={x - length / 2}
+          x2={x + length / 2}
+          y1={y}
+          y2={y}
+          stroke={text}
+          strokeWidth={1.5}
+          strokeDasharray="5 2"
+        />
+      );
     case 'highest':
-      return <Polygon points={`${x - 5},${y - 4} ${x + 5},${y - 4} ${x},${y + 4}`} fill={warning} />;
+      return (
+        <Polygon
+          points={`${x - 5},${y - 4} ${x + 5},${y - 4} ${x},${y + 4}`}
+          fill={warning}
+        />
+      );
     case 'noReading':
-      return <Circle cx={x} cy={y} r={3.5} fill="none" stroke={secondary} strokeWidth={1.5} />;
+      return (
+        <Circle
+          cx={x}
+          cy={y}
+          r={3.5}
+          fill="none"
+          stroke={secondary}
+          strokeWidth={1.5}
+        />
+      );
     case 'estimated':
-      return <Rect x={x - 4} y={y - 5} width={8} height={10} rx={2} fill={primary} fillOpacity={0.25} stroke={primary} />;
+      return (
+        <Rect
+          x={x - 4}
+          y={y - 5}
+          width={8}
+          height={10}
+          rx={2}
+          fill={primary}
+          fillOpacity={0.25}
+          stroke={primary}
+        />
+      );
   }
 }
 
@@ -130,14 +165,28 @@ export function Bars({ consumption, selected, width }: Props): ReactNode {
       {periods.map(
         ({ period, kwh }, index) =>
           kwh === 0 && (
-            <Mark key={period} kind="noReading" x={centreOf(index)} y={CHART_HEIGHT - 10} />
+            <Mark
+              key={period}
+              kind="noReading"
+              x={centreOf(index)}
+              y={CHART_HEIGHT - 10}
+            />
           ),
       )}
       {highest && (
-        <Mark kind="highest" x={centreOf(periods.indexOf(highest))} y={HEADROOM / 2} />
+        <Mark
+          kind="highest"
+          x={centreOf(periods.indexOf(highest))}
+          y={HEADROOM / 2}
+        />
       )}
       {averageKwh !== undefined && (
-        <Mark kind="average" x={width / 2} y={CHART_HEIGHT - heightOf(averageKwh)} length={width} />
+        <Mark
+          kind="average"
+          x={width / 2}
+          y={CHART_HEIGHT - heightOf(averageKwh)}
+          length={width}
+        />
       )}
     </Svg>
   );

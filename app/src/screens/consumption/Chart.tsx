@@ -1,5 +1,8 @@
 import type { Consumption } from '@electricity-bill/domain/books/consumption';
-import { formatPeriod, shortMonth } from '@electricity-bill/domain/core/dateWords';
+import {
+  formatPeriod,
+  shortMonth,
+} from '@electricity-bill/domain/core/dateWords';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Column, Inline } from '../../components/layout';
@@ -23,7 +26,11 @@ function Key({ kind, value }: { kind: MarkKind; value?: string }): ReactNode {
   );
 }
 
-export function Legend({ periods, averageKwh, highest }: Consumption): ReactNode {
+export function Legend({
+  periods,
+  averageKwh,
+  highest,
+}: Consumption): ReactNode {
   const language = useLanguage();
   const unread = periods
     .filter(({ kwh }) => kwh === 0)
@@ -31,7 +38,10 @@ export function Legend({ periods, averageKwh, highest }: Consumption): ReactNode
   return (
     <Column gap="xs">
       {averageKwh !== undefined && (
-        <Key kind="average" value={describeUse(averageKwh, averageKwh < 10 ? 1 : 0)} />
+        <Key
+          kind="average"
+          value={describeUse(averageKwh, averageKwh < 10 ? 1 : 0)}
+        />
       )}
       {highest && (
         <Key

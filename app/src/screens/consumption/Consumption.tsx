@@ -3,7 +3,10 @@ import {
   consumptionOf,
   type PeriodOfUse,
 } from '@electricity-bill/domain/books/consumption';
-import { capitalise, formatPeriod } from '@electricity-bill/domain/core/dateWords';
+import {
+  capitalise,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -50,7 +53,10 @@ function History({ service }: { service: LinkedService }): ReactNode {
 
   // A period may have two bills, and then one page of them falls short.
   const wantsMore =
-    hasNextPage && !isFetching && !isError && periods.length < CONSUMPTION_PERIODS;
+    hasNextPage &&
+    !isFetching &&
+    !isError &&
+    periods.length < CONSUMPTION_PERIODS;
   useEffect(() => {
     if (wantsMore) fetchNextPage();
   }, [wantsMore, fetchNextPage]);

@@ -1,5 +1,8 @@
 import type { Consumption } from '@electricity-bill/domain/books/consumption';
-import { capitalise, formatPeriod } from '@electricity-bill/domain/core/dateWords';
+import {
+  capitalise,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import { useState, type ReactNode } from 'react';
 import { SectionCard } from '../../components/Card';
@@ -12,7 +15,11 @@ import { useStrings } from '../../i18n/strings';
 import { Chart, Legend } from './Chart';
 
 /** The chart, under the values of the period that is picked: at first, the latest. */
-export function UseCard({ consumption }: { consumption: Consumption }): ReactNode {
+export function UseCard({
+  consumption,
+}: {
+  consumption: Consumption;
+}): ReactNode {
   const t = useStrings(consumptionStrings);
   const language = useLanguage();
   const [picked, setPicked] = useState<string>();

@@ -26,8 +26,8 @@ export function EntryCard({ entry }: { entry: LedgerEntry }): ReactNode {
   const title = t(
     cause === 'opening' && amountClp < 0 ? 'openingCredit' : cause,
     {
-      period: entry.period && formatPeriod(entry.period, language),
-      method: entry.method && capitalise(entry.method),
+      period: entry.period ? formatPeriod(entry.period, language) : '',
+      method: capitalise(entry.method ?? ''),
     },
   );
   const balance = t(balanceClp < 0 ? 'credit' : 'balance');
