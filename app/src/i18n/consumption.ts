@@ -1,4 +1,10 @@
+import type { PeriodOfUse } from '@electricity-bill/domain/books/consumption';
+import {
+  capitalise,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
 import { formatNumber } from '@electricity-bill/domain/core/numbers';
+import type { Language } from '@electricity-bill/domain/core/text';
 import { defineStrings } from './strings';
 
 export const consumptionStrings = defineStrings('consumption', {
@@ -39,4 +45,12 @@ export function describeUse(kwh: number, maxDecimals?: number): string {
   return kwh === 0
     ? consumptionStrings.t('noReading')
     : `${formatNumber(kwh, maxDecimals)} kWh`;
+}
+
+export function describePeriod(
+  { period, estimated }: PeriodOfUse,
+  language: Language,
+): string {
+  const name = capitalise(formatPeriod(period, language));
+  return estimated ? `${name} · ${consumptionStrings.t('estimated')}` : name;
 }

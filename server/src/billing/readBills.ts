@@ -4,7 +4,10 @@ import {
   EARLIER_BILLS_READ,
 } from '@electricity-bill/domain/billing/analysis';
 import type { BillRecord } from '@electricity-bill/domain/billing/records';
-import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import type {
+  Bill,
+  BillAnalysis,
+} from '@electricity-bill/domain/billing/schemas';
 import {
   deriveBooks,
   type Standing,
@@ -53,11 +56,14 @@ function newestFirst(account: Account): BillStanding[] {
     .reverse();
 }
 
-function pdfUrl({ letterhead }: Account, bill: StoredBill): string {
-  const { id, record, corrections, pdfVersion } = bill;
-  const shown = JSON.stringify([letterhead, record, corrections, pdfVersion]);
-  const version = hash('sha256', shown, 'base64url').slice(0, 12);
-  return `/v1/bills/${encodeURIComponent(id)}/pdf?v=${version}`;
+function pdfUrl(
+  { letterhead }: Account,
+  { id, record, corrections, pdfVersion }: StoredBill,
+  { history, catchUp }: BillAnalysis,
+): string {
+  const shown = [letterhead, record, corrections, pdfVersion, history, catchUp];
+  const version = hash('sha256', JSON.stringify(shown), 'base64url');
+  return `/v1/bills/${encodeURIComponent(id)}/pdf?v=${version.slice(0, 12)}`;
 }
 
 function present(
@@ -71,6 +77,7 @@ function present(
   const earlier = standings
     .slice(index + 1, index + 1 + EARLIER_BILLS_READ)
     .map(standing => standing.bill.record);
+  const analysis = analyseBill(bill.record, earlier);
   const corrected = bill.corrections.at(-1);
   return {
     ...bill.record,
@@ -83,8 +90,8 @@ function present(
     },
     carriesOpeningBalance:
       (earlier.length === 0 && bill.previousBalanceClp !== 0) || undefined,
-    ...analyseBill(bill.record, earlier),
-    pdfUrl: pdfUrl(account, bill),
+    ...analysis,
+    pdfUrl: pdfUrl(account, bill, analysis),
   };
 }
 

@@ -2,6 +2,7 @@ import { addDays, MINUTE } from '@electricity-bill/domain/core/time';
 import { expect, test } from 'vitest';
 import { aBill, aPayment } from '../../support/bills';
 import type { Customer } from '../../support/driver';
+import { comeBack, visitGateway } from '../../support/payments';
 import { useWorld } from '../../support/useWorld';
 
 const world = await useWorld();
@@ -123,6 +124,22 @@ test('a paid bill causes no notice, and a part-paid one names what remains', asy
   await world.load('payments', [aPayment(n, 40_000)]);
   await world.setClock('2027-03-30T15:00Z');
   expect(await inbox(customer)).toEqual(['overdue part']);
+});
+
+test('a notice waits while its bill is being paid, and goes only if that fails', async () => {
+  const { n, customer } = await aCustomer('2027-03-20T11:58Z');
+  await world.load('bills', [due(n, 'b', '2027-03-19')]);
+  const cancelled = await customer.post('/payments', { billIds: ['b'] });
+  await world.setClock('2027-03-20T12:01Z');
+  expect(await inbox(customer)).toEqual([]);
+  await comeBack(await visitGateway(cancelled, 'cancel'));
+  expect(await inbox(customer)).toEqual(['overdue b']);
+
+  await world.setClock('2027-03-26T11:58Z');
+  const approved = await customer.post('/payments', { billIds: ['b'] });
+  await world.setClock('2027-03-26T12:01Z');
+  await comeBack(await visitGateway(approved, 'approve'));
+  expect(await inbox(customer)).toEqual(['overdue b']);
 });
 
 test('a moved due date moves the notices not yet sent', async () => {

@@ -3,10 +3,6 @@ import {
   consumptionOf,
   type PeriodOfUse,
 } from '@electricity-bill/domain/books/consumption';
-import {
-  capitalise,
-  formatPeriod,
-} from '@electricity-bill/domain/core/dateWords';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -22,7 +18,11 @@ import { Row } from '../../components/Row';
 import { ServicePicker } from '../../components/ServicePicker';
 import { EmptyState } from '../../components/states';
 import { WithService } from '../../components/WithService';
-import { consumptionStrings, describeUse } from '../../i18n/consumption';
+import {
+  consumptionStrings,
+  describePeriod,
+  describeUse,
+} from '../../i18n/consumption';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { UseCard } from './UseCard';
@@ -32,12 +32,11 @@ function PeriodList({ periods }: { periods: PeriodOfUse[] }): ReactNode {
   const language = useLanguage();
   return (
     <SectionCard title={t('byPeriod')} testID="periods">
-      {[...periods].reverse().map(({ period, kwh, amountClp, estimated }) => (
+      {[...periods].reverse().map(each => (
         <Row
-          key={period}
-          label={capitalise(formatPeriod(period, language))}
-          value={`${describeUse(kwh)} · ${formatPesos(amountClp)}`}
-          note={estimated ? t('estimated') : undefined}
+          key={each.period}
+          label={describePeriod(each, language)}
+          value={`${describeUse(each.kwh)} · ${formatPesos(each.amountClp)}`}
         />
       ))}
     </SectionCard>

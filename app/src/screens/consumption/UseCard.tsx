@@ -1,15 +1,15 @@
 import type { Consumption } from '@electricity-bill/domain/books/consumption';
-import {
-  capitalise,
-  formatPeriod,
-} from '@electricity-bill/domain/core/dateWords';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import { useState, type ReactNode } from 'react';
 import { SectionCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Column, Divider, Inline } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { consumptionStrings, describeUse } from '../../i18n/consumption';
+import {
+  consumptionStrings,
+  describePeriod,
+  describeUse,
+} from '../../i18n/consumption';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { Chart, Legend } from './Chart';
@@ -28,7 +28,7 @@ export function UseCard({
   const found = periods.findIndex(({ period }) => period === picked);
   const index = found < 0 ? last : found;
   const select = (next: number): void => setPicked(periods[next]?.period);
-  const { period, kwh, amountClp, estimated } = periods[index]!;
+  const shown = periods[index]!;
   return (
     <SectionCard>
       <Inline gap="xs">
@@ -40,14 +40,13 @@ export function UseCard({
         />
         <Column accessible grow gap="none" aria-live="polite" testID="picked">
           <Text variant="small" colour="secondary" centred>
-            {capitalise(formatPeriod(period, language))}
-            {estimated && ` · ${t('estimated')}`}
+            {describePeriod(shown, language)}
           </Text>
           <Text variant="title" centred>
-            {describeUse(kwh)}
+            {describeUse(shown.kwh)}
           </Text>
           <Text variant="small" colour="secondary" centred>
-            {t('billed', { amount: formatPesos(amountClp) })}
+            {t('billed', { amount: formatPesos(shown.amountClp) })}
           </Text>
         </Column>
         <IconButton

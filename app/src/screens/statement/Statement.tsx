@@ -74,10 +74,12 @@ function Ledger({ service }: { service: LinkedService }): ReactNode {
         </View>
       )}
       ListHeaderComponent={
-        <Column style={styles.header}>
+        <Column gap="xl" style={styles.header}>
           <PageTitle title={t('title')} />
-          <ServicePicker service={service} />
-          <LastUpdated query={statement} />
+          <Column>
+            <ServicePicker service={service} />
+            <LastUpdated query={statement} />
+          </Column>
           <Loaded query={statement}>
             {data => (
               <>

@@ -93,7 +93,8 @@ export async function openPostgres(
     connectionTimeoutMillis: 10 * SECOND,
   };
   await migrateAlone(config);
-  const pool = new pg.Pool({ ...config, max: poolSize });
+  // Compiling a query takes longer than running any of ours, even one over a whole batch.
+  const pool = new pg.Pool({ ...config, max: poolSize, options: '-c jit=off' });
   pool.on('error', err =>
     log.warn({ err }, 'An idle database connection dropped'),
   );
