@@ -1,7 +1,7 @@
-import { TIME_ZONES } from '@electricity-bill/domain/core/time';
 import { Argument, type Command, Option } from 'commander';
 import { openBackOffice } from '../backOffice';
 import { BACK_OFFICE_SETTINGS, helpFooter } from '../help';
+import { collect, datesOption, timeZoneOption } from '../options';
 import type { ReadOptions } from '../reading/options';
 import type { Outcome } from './importFile';
 import { type Kind, KINDS } from './kinds';
@@ -14,11 +14,6 @@ function conclude({ summary, isComplete }: Outcome, isPreview = false): void {
   else console.log(summary);
   if (!isComplete) process.exitCode = 1;
 }
-
-const collect = (value: string, earlier: string[] = []): string[] => [
-  ...earlier,
-  value,
-];
 
 function describeColumns(): string {
   const kinds = Object.entries(KINDS).map(([kind, { layout }]) => {
@@ -50,18 +45,8 @@ function addImport(program: Command): void {
         'the decimal mark, where 1.234 could be read two ways',
       ).choices(['comma', 'point']),
     )
-    .addOption(
-      new Option(
-        '--dates <order>',
-        'day or month first, where 01/02/2026 could be either',
-      ).choices(['dmy', 'mdy']),
-    )
-    .addOption(
-      new Option(
-        '--time-zone <zone>',
-        'the zone of times with no offset; Santiago unless given',
-      ).choices(TIME_ZONES),
-    )
+    .addOption(datesOption())
+    .addOption(timeZoneOption())
     .option('--encoding <name>', 'such as cp850, if not Unicode or Windows')
     .option('--column <header=field>', 'read a column as a field', collect)
     .option('--ignore <header>', 'leave a column out', collect)

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MAX_PDF_BYTES } from '@electricity-bill/domain/billing/pdf';
 import { type BackOffice, Refused } from '../backOffice';
 import { sizeOfFile } from '../files';
 import type { Outcome } from './importFile';
@@ -20,6 +21,12 @@ export async function uploadPdfs(
   for (const file of files) {
     const id = billId ?? path.parse(file).name;
     try {
+      // The server hangs up on a body this large, which would read as its being down.
+      if ((await sizeOfFile(file)) > MAX_PDF_BYTES)
+        throw new Refused(
+          'TOO_LARGE',
+          `A PDF may take ${MAX_PDF_BYTES / 1024 / 1024} MB at most.`,
+        );
       await office.send('PUT', `/bills/${encodeURIComponent(id)}/pdf`, {
         type: 'application/pdf',
         data: await readFile(file),
