@@ -66,6 +66,9 @@ async function sendClaimed(
       context.log.warn({ err }, 'A lease on notice mail was not renewed'),
     );
   }, LEASE / 3);
+  // Fails the letters that still wait for a connection, so a slow mail server cannot hold up a shutdown.
+  const giveUp = (): void => context.mailers.notices.close();
+  context.stopping.addEventListener('abort', giveUp);
   try {
     const letters = await loadLetters(context, ids);
     const outcomes = await Promise.all(
@@ -82,6 +85,7 @@ async function sendClaimed(
     return outcomes;
   } finally {
     clearInterval(renewal);
+    context.stopping.removeEventListener('abort', giveUp);
   }
 }
 

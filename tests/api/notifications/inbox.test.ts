@@ -1,4 +1,5 @@
 import { DAY } from '@electricity-bill/domain/core/time';
+import { emit } from '@electricity-bill/server/infra/events';
 import { deliverBillNotices } from '@electricity-bill/server/notifications/deliver';
 import { pruneNotices } from '@electricity-bill/server/notifications/prune';
 import {
@@ -211,6 +212,24 @@ test("removing a service clears that user's notices of it", async () => {
     holderId: HOLDER,
   });
   expect(await tell(world.context, service, general('a'), 'standing')).toBe(1);
+});
+
+test("deleting an account clears its inbox and nobody else's", async () => {
+  const { context } = world;
+  const service = await world.addService();
+  const [leaver] = [
+    await world.signIn([service]),
+    await world.signIn([service]),
+  ];
+  await tell(context, service, general('a'));
+
+  const userId = Number(leaver.user.id);
+  await context.db.transaction(tx =>
+    emit(context, tx, 'accountDeleted', { userId }),
+  );
+
+  const left = await context.db.select().from(inbox);
+  expect(left.map(row => row.userId === userId)).toEqual([false]);
 });
 
 test('a change of holder is told under the name that the service had', async () => {

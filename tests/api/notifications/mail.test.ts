@@ -3,8 +3,8 @@ import { sendNoticeMail } from '@electricity-bill/server/notifications/mail';
 import { claim } from '@electricity-bill/server/notifications/mailQueue';
 import { noticeMail } from '@electricity-bill/server/notifications/tables';
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
-import { POSTGRES } from '../../support/database';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createDatabase, POSTGRES } from '../../support/database';
 import type { Customer } from '../../support/driver';
 import {
   general,
@@ -13,6 +13,7 @@ import {
   tell,
 } from '../../support/notifications';
 import { useWorld } from '../../support/useWorld';
+import { startWorld } from '../../support/world';
 
 const world = await useWorld();
 const { context } = world;
@@ -37,8 +38,8 @@ async function headlines({ email }: Customer) {
     .map(mail => mail.subject.split(' · ')[0]);
 }
 
-async function addCrowd(serviceNumber: string, size: number) {
-  await context.db.execute(sql`
+async function addCrowd(serviceNumber: string, size: number, { db } = context) {
+  await db.execute(sql`
     with crowd as (
       insert into users (email, created_at)
       select 'vecino' || n || '@example.com', now() from generate_series(1, ${size}::int) n returning id)
@@ -131,6 +132,36 @@ test('mail outlasts an outage, unless it is out of date by then', async () => {
   expect(world.logs.join()).not.toContain(customer.email);
 });
 
+test('one refused letter waits, or is dropped, without holding up the rest', async () => {
+  const service = await world.addService();
+  const [full, unknown, fine] = [
+    await world.signIn([service]),
+    await world.signIn([service]),
+    await world.signIn([service]),
+  ];
+  const replies = { [full.email]: 452, [unknown.email]: 550 };
+  const { notices } = context.mailers;
+  const sendMail = notices.sendMail.bind(notices);
+  const refusing = vi
+    .spyOn(notices, 'sendMail')
+    .mockImplementation((mail: any) =>
+      replies[mail.to]
+        ? Promise.reject({ command: 'RCPT TO', responseCode: replies[mail.to] })
+        : sendMail(mail),
+    );
+  onTestFinished(() => refusing.mockRestore());
+
+  await tell(context, service, cut('C-1'));
+  expect(await headlines(fine)).toEqual(['Corte programado']);
+  await world.settle();
+  expect(refusing).toHaveBeenCalledTimes(3);
+
+  refusing.mockRestore();
+  await context.db.update(noticeMail).set({ nextTryAt: 0 });
+  expect(await headlines(full)).toEqual(['Corte programado']);
+  expect(await headlines(unknown)).toEqual([]);
+});
+
 test('a letter claimed by an instance that died goes when its lease ends', async () => {
   const service = await world.addService();
   const customer = await world.signIn([service]);
@@ -181,3 +212,31 @@ test.runIf(POSTGRES)('two instances never both send a letter', async () => {
   expect(recipients).toHaveLength(120);
   expect(new Set(recipients).size).toBe(120);
 });
+
+test.runIf(POSTGRES)(
+  'a restart in the middle of a mailing loses and repeats nothing',
+  async () => {
+    const database = await createDatabase();
+    const first = await startWorld({ env: database.env });
+    const service = await first.addService();
+    await addCrowd(service, 60, first.context);
+    await tell(first.context, service, cut('C-1'));
+    await expect
+      .poll(() => first.sandbox.mailBox.list(), {
+        interval: 1,
+        timeout: 10_000,
+      })
+      .not.toEqual([]);
+    await first.close();
+
+    const second = await startWorld({ env: database.env });
+    onTestFinished(() => second.close().then(database.drop));
+    await second.settle();
+
+    const recipients = [first, second].flatMap(({ sandbox }) =>
+      sandbox.mailBox.list().map(mail => mail.to),
+    );
+    expect(recipients).toHaveLength(60);
+    expect(new Set(recipients).size).toBe(60);
+  },
+);
