@@ -21,6 +21,7 @@ export interface Area {
 const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./accountArea'),
   () => import('./queue/queueArea'),
+  () => import('./supplyArea'),
   () => import('./billsArea'),
   () => import('./statementArea'),
 ];

@@ -2,6 +2,7 @@ import type {
   LinkedService,
   LinkRequest,
 } from '@electricity-bill/domain/services/schemas';
+import type { SupplyStatus } from '@electricity-bill/domain/supply/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from './cache';
 import { api, getAll } from './client';
@@ -28,6 +29,24 @@ export function cachedServices(): LinkedService[] {
 
 export function refreshServices(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: servicesQuery.queryKey });
+}
+
+/** Changes one service's status in the list, which stays as old as it was. */
+export function changeCachedSupply(
+  serviceNumber: string,
+  change: (supply: SupplyStatus) => SupplyStatus,
+): void {
+  const { queryKey } = servicesQuery;
+  queryClient.setQueryData(
+    queryKey,
+    services =>
+      services?.map(service =>
+        service.serviceNumber === serviceNumber
+          ? { ...service, supply: change(service.supply) }
+          : service,
+      ),
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
+  );
 }
 
 export async function linkService(request: LinkRequest): Promise<void> {

@@ -7,6 +7,7 @@ import { useStrings } from '../i18n/strings';
 import { Button } from './Button';
 import { Choice } from './choices';
 import { Sheet } from './Sheet';
+import { SupplyPill } from './SupplyPill';
 
 interface Props {
   value: string;
@@ -25,6 +26,7 @@ export default function ServiceSheet({
     value: service.serviceNumber,
     label: serviceName(service),
     description: `${t('serviceNumber', { number: service.serviceNumber })} · ${service.commune}`,
+    badge: <SupplyPill service={service} />,
   }));
   return (
     <Sheet title={t('yourServices')} onClose={onClose}>

@@ -10,9 +10,11 @@ import { Touchable } from './Touchable';
 interface Wording {
   label: string;
   description?: string;
+  /** A pill, under the words. */
+  badge?: ReactNode;
 }
 
-function Words({ label, description }: Wording): ReactNode {
+function Words({ label, description, badge }: Wording): ReactNode {
   return (
     <Column grow gap="none">
       <Text variant="strong">{label}</Text>
@@ -21,6 +23,7 @@ function Words({ label, description }: Wording): ReactNode {
           {description}
         </Text>
       ) : null}
+      {badge}
     </Column>
   );
 }
@@ -60,7 +63,7 @@ export function Choice<Value extends string>({
             style={[styles.row, styles.option, checked && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} colour={colour} />}
-            <Words label={option.label} description={option.description} />
+            <Words {...option} />
             <Icon
               name={checked ? 'radiobox-marked' : 'radiobox-blank'}
               colour={colour}

@@ -3,11 +3,6 @@ import { defineStrings } from './strings';
 export const homeStrings = defineStrings('home', {
   es: {
     inbox: 'Notificaciones',
-    supply: 'Suministro',
-    normal: 'Normal',
-    scheduledCut: 'Corte programado',
-    fault: 'Falla en tu sector',
-    restored: 'Repuesto',
     balance: 'Saldo por pagar',
     overdue: 'Vencido',
     dueToday: 'Vence hoy',
@@ -29,11 +24,6 @@ export const homeStrings = defineStrings('home', {
   },
   en: {
     inbox: 'Notifications',
-    supply: 'Supply',
-    normal: 'Normal',
-    scheduledCut: 'Scheduled cut',
-    fault: 'Fault in your area',
-    restored: 'Restored',
     balance: 'Balance due',
     overdue: 'Overdue',
     dueToday: 'Due today',

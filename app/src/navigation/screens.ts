@@ -60,6 +60,10 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   ),
 
   // Supply
+  SupplyStatus: screen(
+    'supply',
+    () => import('../screens/supply/SupplyStatus'),
+  ),
 
   // Notifications
 

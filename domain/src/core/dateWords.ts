@@ -62,6 +62,20 @@ export function formatMoment(
   return `${format(date, language)}, ${time}`;
 }
 
+/** `a las 18:05` today; `el 17 feb a las 18:05` on another day. */
+export function formatAt(
+  instant: number,
+  now: number,
+  timeZone: TimeZone,
+  language: Language,
+): string {
+  const [time, day] = formatMoment(instant, now, timeZone, language)
+    .split(', ')
+    .reverse();
+  const [on, at] = language === 'es' ? ['el', 'a las'] : ['on', 'at'];
+  return day ? `${on} ${day} ${at} ${time}` : `${at} ${time}`;
+}
+
 /** The two largest units, such as `2 d 3 h`, `3 h 5 min` or `45 min`, in both languages. */
 export function formatDuration(milliseconds: number): string {
   const total = Math.max(0, Math.round(milliseconds / MINUTE));

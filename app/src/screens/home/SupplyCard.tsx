@@ -1,27 +1,26 @@
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { MenuRow } from '../../components/MenuRow';
-import { homeStrings } from '../../i18n/home';
-import { useStrings } from '../../i18n/strings';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSupplyHeadline } from '../../hooks/useSupplyHeadline';
 import { openScreen } from '../../navigation/navigate';
 
-const TONES = {
-  normal: 'good',
-  scheduledCut: 'warning',
-  fault: 'danger',
-  restored: 'good',
-} as const;
-
 export function SupplyCard({ service }: { service: LinkedService }): ReactNode {
-  const t = useStrings(homeStrings);
-  const { serviceNumber, supply } = service;
+  const { icon, tone, title, detail } = useSupplyHeadline(service);
+  // Home stays mounted under every screen, so this speaks for the status screen too.
+  useAnnouncement(`${title}. ${detail}`);
   return (
-    <MenuRow
-      icon="lightning-bolt-outline"
-      tone={TONES[supply.state]}
-      title={t(supply.state)}
-      subtitle={t('supply')}
-      onPress={() => openScreen('SupplyStatus', { serviceNumber })}
-    />
+    <View role="status" testID="supply">
+      <MenuRow
+        icon={icon}
+        tone={tone}
+        title={title}
+        subtitle={detail}
+        onPress={() =>
+          openScreen('SupplyStatus', { serviceNumber: service.serviceNumber })
+        }
+      />
+    </View>
   );
 }

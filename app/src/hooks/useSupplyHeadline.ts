@@ -1,0 +1,93 @@
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import {
+  outlookOf,
+  type Answer,
+  type Outlook,
+} from '@electricity-bill/domain/supply/outlook';
+import type { IconName } from '../components/Icon';
+import { useStrings } from '../i18n/strings';
+import { headlineStrings } from '../i18n/supplyHeadline';
+import type { Tone } from '../theme/tokens';
+import { useOutageReport } from './useOutageReport';
+import { useTimeWords } from './useTimeWords';
+
+const LOOKS: Record<Answer, { tone: Tone; icon: IconName }> = {
+  normal: { tone: 'good', icon: 'lightning-bolt-outline' },
+  unknown: { tone: 'secondary', icon: 'help-circle-outline' },
+  reported: { tone: 'warning', icon: 'message-alert-outline' },
+  possibleFault: { tone: 'warning', icon: 'flash-alert-outline' },
+  fault: { tone: 'danger', icon: 'flash-off-outline' },
+  cutToCome: { tone: 'warning', icon: 'calendar-clock-outline' },
+  cutUnderWay: { tone: 'danger', icon: 'account-hard-hat-outline' },
+  restored: { tone: 'good', icon: 'check-circle-outline' },
+};
+
+export interface SupplyHeadline {
+  outlook: Outlook;
+  title: string;
+  detail: string;
+  tone: Tone;
+  icon: IconName;
+}
+
+/** The one answer that Home, the service switcher and the status screen all give. It makes no request. */
+export function useSupplyHeadline({
+  serviceNumber,
+  supply,
+  timeZone,
+}: LinkedService): SupplyHeadline {
+  const t = useStrings(headlineStrings);
+  const words = useTimeWords(timeZone);
+  const report = useOutageReport(serviceNumber);
+  const outlook = outlookOf(supply, Boolean(report), words.now);
+  const { answer, stale, estimatedRestore } = outlook;
+  const asOf = t('asOf', { time: words.moment(supply.checkedAt) });
+
+  function whenItEnds(otherwise: string): string {
+    // One interruption's estimate says nothing of when the power is back.
+    if (outlook.underWay > 1) return t('several', { count: outlook.underWay });
+    if (!estimatedRestore) return otherwise;
+    return outlook.estimatePassed
+      ? t('estimatePassed', { time: words.moment(estimatedRestore) })
+      : t('estimate', { at: words.at(estimatedRestore) });
+  }
+
+  function say(): [title: string, detail: string] {
+    switch (answer) {
+      case 'normal':
+        return [t(answer), t('normalDetail')];
+      case 'unknown':
+        return [t(answer), asOf];
+      case 'reported':
+        return [
+          t(answer),
+          report?.ticket ? t('ticket', { ticket: report.ticket }) : t('queued'),
+        ];
+      case 'possibleFault':
+        return [t(answer), whenItEnds(t('possibleFaultDetail'))];
+      case 'fault':
+      case 'cutUnderWay':
+        return [t(answer), whenItEnds(t('assessing'))];
+      case 'cutToCome':
+        return [
+          t(outlook.interruptions[0]?.urgent ? 'urgentCut' : answer),
+          words.hours(outlook.startsAt!, outlook.endsAt),
+        ];
+      case 'restored':
+        return [
+          t(answer, { at: words.at(outlook.restoredAt!) }),
+          stale ? asOf : t('restoredDetail'),
+        ];
+    }
+  }
+
+  const [title, detail] = say();
+  const { tone, icon } = LOOKS[answer];
+  return {
+    outlook,
+    title,
+    detail,
+    icon,
+    tone: stale && tone === 'good' ? 'secondary' : tone,
+  };
+}

@@ -1,0 +1,95 @@
+import { formatDuration } from '@electricity-bill/domain/core/dateWords';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import type {
+  Interruption,
+  TimelineEntry,
+} from '@electricity-bill/domain/supply/schemas';
+import { phaseOf } from '@electricity-bill/domain/supply/status';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { SectionCard } from '../../components/Card';
+import { Inline } from '../../components/layout';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useTimeWords } from '../../hooks/useTimeWords';
+import { useStrings } from '../../i18n/strings';
+import { supplyStrings } from '../../i18n/supply';
+import { addCutToCalendar } from './addCutToCalendar';
+import { Facts } from './Facts';
+import { Progress } from './Progress';
+import { Timeline } from './Timeline';
+
+interface Props {
+  service: LinkedService;
+  interruption: Interruption;
+  /** Absent until it has been fetched. */
+  timeline?: TimelineEntry[];
+}
+
+export function InterruptionCard({
+  service,
+  interruption,
+  timeline,
+}: Props): ReactNode {
+  const t = useStrings(supplyStrings);
+  const words = useTimeWords(service.timeZone);
+  const { kind, startsAt, urgent, moved, message } = interruption;
+  const phase = phaseOf(interruption, words.now);
+  const isFault = kind === 'fault';
+
+  function standing(): ReactNode {
+    if (!phase)
+      return (
+        <Pill icon="close" label={t(isFault ? 'withdrawn' : 'cancelled')} />
+      );
+    if (phase === 'restored')
+      return (
+        <Pill
+          tone="good"
+          icon="check"
+          label={t(isFault ? 'repaired' : 'finished')}
+        />
+      );
+    if (phase !== 'cutToCome')
+      return <Pill tone="danger" label={t('underWay')} />;
+    const length = formatDuration(Date.parse(startsAt) - words.now);
+    return (
+      <Pill
+        tone="warning"
+        icon="timer-sand"
+        label={t('startsIn', { length })}
+      />
+    );
+  }
+
+  return (
+    <SectionCard title={t(kind)} aside={standing()} testID="interruption">
+      {phase && phase !== 'restored' && (urgent || moved) && (
+        <Inline wrap gap="s">
+          {urgent && (
+            <Pill tone="danger" icon="alert-outline" label={t('urgent')} />
+          )}
+          {moved && (
+            <Pill
+              tone="primary"
+              icon="calendar-arrow-right"
+              label={t('moved')}
+            />
+          )}
+        </Inline>
+      )}
+      {isFault && phase && <Progress interruption={interruption} />}
+      {message ? <Text>{message}</Text> : null}
+      <Facts interruption={interruption} words={words} />
+      {phase === 'cutToCome' && (
+        <Button
+          label={t('addToCalendar')}
+          variant="tinted"
+          icon="calendar-plus-outline"
+          onPress={() => addCutToCalendar(service, interruption)}
+        />
+      )}
+      {timeline && <Timeline kind={kind} entries={timeline} words={words} />}
+    </SectionCard>
+  );
+}
