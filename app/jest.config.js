@@ -4,6 +4,6 @@ module.exports = {
   setupFiles: ['<rootDir>/test/setup.ts'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|@rnmapbox|@shopify|standard-navigation))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|@rnmapbox|@shopify|standard-navigation|uuid))',
   ],
 };

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createCipheriv, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 /** A body for `POST /reports`. */
@@ -35,12 +35,8 @@ export function plainPicture(background = 'red', width = 40, height = 30) {
 
 /** Seeded noise, which no format compresses well. */
 export function noisyPicture(width: number, height: number) {
-  const pixels = Buffer.alloc(width * height * 3);
-  let state = 2463534242;
-  for (let index = 0; index < pixels.length; index++) {
-    state = (Math.imul(state, 1664525) + 1013904223) % 2 ** 32;
-    pixels[index] = Math.floor(state / 2 ** 24);
-  }
+  const seed = Buffer.alloc(16);
+  const pixels = createCipheriv('aes-128-ctr', seed, seed).update(Buffer.alloc(width * height * 3));
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 

@@ -8,7 +8,7 @@ export const queueStrings = defineStrings('queue', {
     inProgress: 'En curso',
     closed: 'Cerrado',
     failed: 'No enviado',
-    willSend: 'Se enviará solo en cuanto haya conexión.',
+    willSend: 'Se enviará automáticamente cuando haya conexión.',
     notLinked: 'Este servicio ya no está en tu cuenta.',
     notSaved:
       'No pudimos guardarlo en este equipo. Libera espacio e inténtalo de nuevo.',
@@ -21,7 +21,7 @@ export const queueStrings = defineStrings('queue', {
     inProgress: 'In progress',
     closed: 'Closed',
     failed: 'Not sent',
-    willSend: 'It will be sent by itself as soon as there is a connection.',
+    willSend: 'It will be sent automatically when there is a connection.',
     notLinked: 'This service is no longer in your account.',
     notSaved:
       'We could not save it on this device. Free some space and try again.',

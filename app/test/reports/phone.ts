@@ -1,5 +1,4 @@
 // Stand-ins for the phone's files and for the server. Import this before anything of the app.
-import axios from 'axios';
 // eslint-disable-next-line @react-native/no-deep-imports -- a phone has it as a global, where Jest has Node's
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
@@ -24,7 +23,9 @@ jest.mock('react-native-blob-util', () => {
     },
   };
 });
+// axios notes which FormData there is when it loads.
 globalThis.FormData = PhoneFormData;
+const axios = require('axios');
 
 export const SERVICE = {
   serviceNumber: '1234567-4',

@@ -61,7 +61,6 @@ beforeEach(async () => {
   queryClient.setQueryData(['services'], [SERVICE]);
 });
 afterEach(async () => {
-  screen.unmount();
   await signOut();
 });
 

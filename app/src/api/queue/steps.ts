@@ -101,8 +101,6 @@ export async function sendPhotos(
         `/reports/${item.id}/photos`,
         body,
         {
-          // Without it, axios labels the body as a URL-encoded form, which Android refuses to send.
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: UPLOAD_TIMEOUT,
         },
       );

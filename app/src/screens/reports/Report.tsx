@@ -108,20 +108,13 @@ function Reporting({
         )
       }
     >
-      <KnownInterruption service={service} canReport={!existing} />
-      <ServicePicker service={service} />
-      {existing ? (
-        <ExistingOutage
-          serviceNumber={service.serviceNumber}
-          report={existing}
-          onReportAnyway={
-            mayBeStale && existing.ticket
-              ? () => setPassedTicket(existing.ticket)
-              : undefined
-          }
-        />
-      ) : (
-        <>
+{existing ? (<>
+<ExistingOutage serviceNumber={service.serviceNumber} report={existing} onReportAnyway={mayBeStale && existing.ticket ? () => setPassedTicket(existing.ticket) : undefined} />
+<KnownInterruption service={service} canReport={false} />
+<ServicePicker service={service} />
+</>) : (<>
+<KnownInterruption service={service} canReport />
+<ServicePicker service={service} />
           <Choice
             label={t('whatHappens')}
             value={type}
