@@ -5,10 +5,12 @@ import {
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationState,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import {
+  createContext,
+  use,
   useMemo,
   type ComponentType,
   type ReactElement,
@@ -34,11 +36,12 @@ interface LayoutProps {
   children: ReactElement;
 }
 
+/** `useNavigationState` lags behind a change of tab that comes through params, as `openTab`'s does. */
+const FrontTab = createContext<string | undefined>(undefined);
+
 /** A browser would otherwise let the keyboard walk into the tabs behind the one in front. */
 function TabScene({ route, children }: LayoutProps): ReactNode {
-  const inFront = useNavigationState(
-    state => state.routes[state.index]?.key === route.key,
-  );
+  const inFront = use(FrontTab) === route.key;
   return (
     <View style={inFront ? styles.fill : styles.hidden}>
       <ErrorBoundary>{children}</ErrorBoundary>
@@ -47,6 +50,15 @@ function TabScene({ route, children }: LayoutProps): ReactNode {
 }
 
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+const tabsLayout = ({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement => (
+  <FrontTab value={state.routes[state.index]?.key}>{children}</FrontTab>
+);
 const tabLayout = (props: LayoutProps): ReactElement => <TabScene {...props} />;
 const stackLayout = ({
   route,
@@ -64,6 +76,7 @@ function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      layout={tabsLayout}
       screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
     >
