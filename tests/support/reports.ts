@@ -36,7 +36,9 @@ export function plainPicture(background = 'red', width = 40, height = 30) {
 /** Seeded noise, which no format compresses well. */
 export function noisyPicture(width: number, height: number) {
   const seed = Buffer.alloc(16);
-  const pixels = createCipheriv('aes-128-ctr', seed, seed).update(Buffer.alloc(width * height * 3));
+  const pixels = createCipheriv('aes-128-ctr', seed, seed).update(
+    Buffer.alloc(width * height * 3),
+  );
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 

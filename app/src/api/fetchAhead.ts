@@ -1,5 +1,6 @@
 import { loadAreas } from './areas';
 import { isTemporary } from './errors';
+import { oneAtATime } from './oneAtATime';
 import { useSelection } from './selection';
 import { cachedServices } from './services';
 import { currentSession } from './session';
@@ -30,18 +31,10 @@ async function fetchEverything(): Promise<void> {
   }
 }
 
-let running: Promise<void> = Promise.resolve();
-let waiting: Promise<void> | undefined;
-
 /**
  * Fetches what must open offline, one step at a time and the selected service first.
  * Calls made during a round share one more round.
  */
-export function fetchAhead(): Promise<void> {
-  waiting ??= running.then(() => {
-    waiting = undefined;
-    running = fetchEverything().catch(console.warn);
-    return running;
-  });
-  return waiting;
-}
+export const fetchAhead = oneAtATime(() =>
+  fetchEverything().catch(console.warn),
+);

@@ -4,6 +4,7 @@ export const reportStrings = defineStrings('reports', {
   es: {
     title: 'Reportar',
     myReports: 'Mis reportes',
+    myReportsToReview: 'Mis reportes, {{count}} por revisar',
     whatHappens: '¿Qué ocurre?',
     outage: 'Corte de luz',
     incident: 'Otro incidente',
@@ -61,6 +62,7 @@ export const reportStrings = defineStrings('reports', {
   en: {
     title: 'Report',
     myReports: 'My Reports',
+    myReportsToReview: 'My Reports, {{count}} to review',
     whatHappens: 'What is happening?',
     outage: 'Power outage',
     incident: 'Other incident',

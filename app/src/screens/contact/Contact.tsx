@@ -32,6 +32,7 @@ import { useStrings } from '../../i18n/strings';
 import type { ScreenProps } from '../../navigation/routes';
 import { Refused } from '../reports/Refused';
 import { TicketCard } from '../reports/TicketCard';
+import { CallCentreButton } from '../signIn/CallCentreButton';
 import { CallRow } from './CallRow';
 
 function UnsentMessage({ message }: { message: QueuedMessage }): ReactNode {
@@ -108,7 +109,7 @@ export default function Contact({
         )
       }
     >
-      {service && <CallRow number={service.callCentre} />}
+      {service ? <CallRow number={service.callCentre} /> : <CallCentreButton />}
       {submittedId ? (
         <Column aria-live="polite">
           <EmptyState

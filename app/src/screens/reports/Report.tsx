@@ -15,6 +15,7 @@ import { ServicePicker } from '../../components/ServicePicker';
 import { WithService } from '../../components/WithService';
 import { useOnline } from '../../hooks/useOnline';
 import { useOutageReport } from '../../hooks/useOutageReport';
+import { useQueue } from '../../hooks/useQueue';
 import { useServiceParam } from '../../hooks/useServiceParam';
 import { useSelectedService } from '../../hooks/useServices';
 import { reportStrings } from '../../i18n/reports';
@@ -30,10 +31,15 @@ import { useReportForm } from './useReportForm';
 
 function MyReportsButton(): ReactNode {
   const t = useStrings(reportStrings);
+  // A refusal can come while the app is in the background.
+  const count = useQueue().filter(
+    item => item.kind === 'report' && item.refusal,
+  ).length;
   return (
     <IconButton
       icon="clipboard-text-outline"
-      label={t('myReports')}
+      count={count}
+      label={count > 0 ? t('myReportsToReview', { count }) : t('myReports')}
       onPress={() => openScreen('MyReports')}
     />
   );
@@ -108,13 +114,24 @@ function Reporting({
         )
       }
     >
-{existing ? (<>
-<ExistingOutage serviceNumber={service.serviceNumber} report={existing} onReportAnyway={mayBeStale && existing.ticket ? () => setPassedTicket(existing.ticket) : undefined} />
-<KnownInterruption service={service} canReport={false} />
-<ServicePicker service={service} />
-</>) : (<>
-<KnownInterruption service={service} canReport />
-<ServicePicker service={service} />
+      {existing ? (
+        <>
+          <ExistingOutage
+            serviceNumber={service.serviceNumber}
+            report={existing}
+            onReportAnyway={
+              mayBeStale && existing.ticket
+                ? () => setPassedTicket(existing.ticket)
+                : undefined
+            }
+          />
+          <KnownInterruption service={service} canReport={false} />
+          <ServicePicker service={service} />
+        </>
+      ) : (
+        <>
+          <KnownInterruption service={service} canReport />
+          <ServicePicker service={service} />
           <Choice
             label={t('whatHappens')}
             value={type}
