@@ -9,14 +9,7 @@ import {
 import { COLLECTION_WAIT } from '@electricity-bill/domain/notifications/limits';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
-import {
-  array,
-  type Db,
-  isUniqueViolation,
-  lock,
-  notify,
-  rows,
-} from '../infra/database/sql';
+import { array, type Db, insertNew, lock, notify } from '../infra/database/sql';
 import { mailings } from './tables';
 
 /** Carries the newest inbox id to every instance. */
@@ -65,13 +58,7 @@ async function fill(tx: Db, addressed: SQL, now: number): Promise<Filled> {
       ${onConflict}
       returning id)
     select count(*) as count, min(id) as "firstId", max(id) as "lastId" from added`;
-  // `on conflict` doubles the cost of every row and a repeat is rare, so the first try goes without.
-  const [filled] = await tx
-    .transaction(savepoint => rows<Filled>(savepoint, insert(sql``)))
-    .catch((error: unknown) => {
-      if (!isUniqueViolation(error)) throw error;
-      return rows<Filled>(tx, insert(sql`on conflict do nothing`));
-    });
+  const [filled] = await insertNew<Filled>(tx, insert);
   if (filled!.count > 0) await notify(tx, INBOX_GREW, String(filled!.lastId));
   return filled!;
 }

@@ -99,7 +99,9 @@ export async function followMoves(
     .orderBy(interruptions.serial)
     .for('update');
   // A new service has no users yet.
-  const moved = moves.flatMap(move => (move.from ? move.serviceNumber : []));
+  const moved = moves.flatMap(move =>
+    move.from ? SERVICE + move.serviceNumber : [],
+  );
   for (const before of touched) {
     const footprint = await Footprint.load(tx, before.serial);
     const stored = await save(tx, before, {
@@ -111,9 +113,9 @@ export async function followMoves(
       await signalSupplyChange(tx, stored.id);
     if (moved.length === 0) continue;
     await queueNotices(tx, stored, now, {
-      only: moved,
-      someLeave: true,
-      entering: moved.map(serviceNumber => SERVICE + serviceNumber),
+      entering: moved,
+      leaving: moved,
+      moved: true,
     });
   }
 }

@@ -3,7 +3,7 @@ import { firstNews } from '@electricity-bill/domain/supply/news';
 import type { Interruption } from '@electricity-bill/domain/supply/schemas';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
-import { type Db, lock, rows } from '../infra/database/sql';
+import { type Db, insertNew, lock } from '../infra/database/sql';
 import { deliver, type Notice } from '../notifications/deliver';
 import { isInside, partRestoration } from './membership';
 import type { Stored } from './store';
@@ -11,11 +11,11 @@ import { cohorts } from './tables';
 import {
   type Announcement,
   CHUNK_END,
-  CHUNK_LINKS,
   type ChunkEnd,
   enqueue,
+  type FollowUp,
+  inChunk,
   nextServices,
-  type Reach,
   reachesOf,
   RECIPIENT_COLUMNS,
   type Recipients,
@@ -74,9 +74,9 @@ export async function openCohort(
 interface Audiences {
   /** The area keys whose services may be new to the interruption. */
   entering?: string[];
-  someLeave?: boolean;
-  /** The only services for which anything changed. */
-  only?: string[];
+  /** The keys whose services may have left the area, or had their part restored. */
+  leaving?: string[];
+  moved?: boolean;
 }
 
 /** Queues the notices of the revision just saved. */
@@ -84,20 +84,22 @@ export async function queueNotices(
   tx: Db,
   stored: Stored,
   now: number,
-  { entering = [], someLeave = false, only }: Audiences = {},
+  { entering = [], leaving = [], moved = false }: Audiences = {},
 ): Promise<void> {
   const { serial, revision, shown } = stored;
-  const everyone: Reach = only ? { services: only } : { after: '' };
+  const followUp: FollowUp = {
+    type: 'followUp',
+    serial,
+    revision,
+    shown,
+    at: now,
+    someLeave: leaving.length > 0,
+    reach: { after: '' },
+  };
+  // The whole audience is walked only for news, so restoring one feeder costs that feeder alone.
   const tasks: Task[] = [
-    {
-      type: 'followUp',
-      serial,
-      revision,
-      shown,
-      at: now,
-      someLeave,
-      reach: everyone,
-    },
+    followUp,
+    ...reachesOf(leaving).map(reach => ({ ...followUp, reach, news: {} })),
   ];
   if (entering.length > 0) {
     const first = await openCohort(tx, stored, now);
@@ -108,6 +110,7 @@ export async function queueNotices(
         serial,
         revision,
         hasParts,
+        moved,
         reach,
         ...first,
       });
@@ -121,21 +124,19 @@ export async function announce(
   task: Announcement,
 ): Promise<Task | undefined> {
   const { serial, revision, reach } = task;
-  // A service that moved is only a candidate, whereas a feeder or a commune is inside as a whole.
-  const inside = 'services' in reach ? isInside(serial, revision) : 'true';
+  const inside = task.moved ? isInside(serial, revision) : 'true';
   const waiting = task.hasParts
     ? `${partRestoration(serial, `p.revision <= ${revision}`)} is null`
     : 'true';
-  const [chunk] = await rows<ChunkEnd & Recipients>(
+  const [chunk] = await insertNew<ChunkEnd & Recipients>(
     tx,
-    sql`
+    onConflict => sql`
       with chunk as (${nextServices(reach)}),
       joined as (
         insert into audience (interruption, cohort, service_number, user_id)
-        select ${serial}::int, ${task.cohort}::int, s.service_number, l.user_id
-        from ${CHUNK_LINKS}
-        where ${sql.raw(inside)} and ${sql.raw(waiting)}
-        on conflict do nothing
+        select ${serial}::int, ${task.cohort}::int, service_number, user_id
+        from links where ${inChunk(`${inside} and ${waiting}`)}
+        ${onConflict}
         returning user_id, service_number)
       select * from (${CHUNK_END}) walked, (select ${RECIPIENT_COLUMNS} from joined) recipients`,
   );

@@ -14,7 +14,7 @@ import { generalNotices, serviceTallies } from './tables';
 import {
   type Broadcast,
   CHUNK_END,
-  CHUNK_LINKS,
+  inChunk,
   type ChunkEnd,
   enqueue,
   nextServices,
@@ -90,7 +90,7 @@ export async function broadcast(
     tx,
     sql`
       with chunk as (${nextServices(task.reach)})
-      select * from (${CHUNK_END}) walked, (select ${RECIPIENT_COLUMNS} from ${CHUNK_LINKS}) recipients`,
+      select * from (${CHUNK_END}) walked, (select ${RECIPIENT_COLUMNS} from links where ${inChunk()}) recipients`,
   );
   await deliver(context, tx, task.notice, selectRecipients(chunk!));
   return remainderOf(task, chunk!);

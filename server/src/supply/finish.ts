@@ -80,7 +80,7 @@ async function restorePart(
     lastPartRestoredAt: Math.max(at, before.lastPartRestoredAt ?? at),
     ...footprint.count(groups),
   });
-  await queueNotices(tx, stored, now, { someLeave: true });
+  await queueNotices(tx, stored, now, { leaving: keys });
   await signalSupplyChange(tx, stored.id);
   return { ...replyFor(stored, true, unmatched), matched };
 }

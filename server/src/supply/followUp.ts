@@ -13,6 +13,8 @@ import {
   CHUNK_END,
   type ChunkEnd,
   type FollowUp,
+  inChunk,
+  nextServices,
   RECIPIENT_COLUMNS,
   type Recipients,
   remainderOf,
@@ -44,8 +46,7 @@ async function plan(tx: Db, task: FollowUp): Promise<FollowUp | undefined> {
     const news = laterNews(told, shown, task.at);
     return news ? { id, ...news } : [];
   });
-  if (updated.length === 0)
-    return task.someLeave ? { ...task, news: {} } : undefined;
+  if (updated.length === 0) return undefined;
   await tx.execute(sql`
     update cohorts set told = given.told
     from json_to_recordset(${JSON.stringify(updated)}::text::json) as given (id int, told json)
@@ -56,27 +57,37 @@ async function plan(tx: Db, task: FollowUp): Promise<FollowUp | undefined> {
   };
 }
 
-/** The next rows of the audience. A chunk ends between services, never among one's users. */
+/** Defines the next `chunk`, and its `listeners`. A chunk ends between services, never among one's users. */
 function nextListeners({ serial, reach }: FollowUp): SQL {
   const listeners = sql`select ctid as place, * from audience where interruption = ${serial}`;
-  return 'services' in reach
-    ? sql`${listeners} and service_number = any(${array(reach.services, 'text')})`
-    : sql`${listeners} and service_number > ${reach.after}
-        order by service_number fetch first ${sql.raw(String(CHUNK))} rows with ties`;
+  if ('services' in reach || reach.key)
+    return sql`chunk as (${nextServices(reach)}), listeners as (${listeners} and ${inChunk()})`;
+  return sql`
+    chunk as (${listeners} and service_number > ${reach.after}
+      order by service_number fetch first ${sql.raw(String(CHUNK))} rows with ties),
+    listeners as (select * from chunk)`;
 }
 
-/** How the interruption ends for the service `s`, if it does. */
-function endingOf({ serial, revision, shown, someLeave }: FollowUp): SQL {
-  if (shown.restoredAt)
-    return sql`select 'restored' as ending, ${shown.restoredAt}::timestamptz as restored_at`;
+/** Selects how the interruption ends for a row of `listeners`, if it does. */
+function endingOf(
+  { serial, revision, shown, someLeave }: FollowUp,
+  now: number,
+): SQL {
+  const service =
+    'services s where s.service_number = listeners.service_number offset 0';
+  const another = anotherUnderWay(serial, `'${toIso(now)}'::timestamptz`);
+  if (shown.restoredAt) {
+    return sql`select 'restored' as ending, ${shown.restoredAt}::timestamptz as restored_at,
+      ${sql.raw(another)} as another from ${sql.raw(service)}`;
+  }
   if (!someLeave) {
     const ending = shown.cancelledAt ? 'cancelled' : null;
-    return sql`select ${ending}::text as ending, null::timestamptz as restored_at`;
+    return sql`select ${ending}::text as ending, null::timestamptz as restored_at, false as another`;
   }
   return sql.raw(`
-    select case when restored_at is not null then 'restored'
-      when not ${isInside(serial, revision)} then 'left' end as ending, restored_at
-    from ${partRestoration(serial, `p.revision <= ${revision}`)} part`);
+    select case when restored_at is not null then 'restored' when not ${isInside(serial, revision)} then 'left' end as ending,
+      restored_at, restored_at is not null and ${another} as another
+    from (select * from ${service}) s, lateral ${partRestoration(serial, `p.revision <= ${revision}`)} part`);
 }
 
 function factsOf({ shown, news }: FollowUp, batch: Batch): NoticeFacts {
@@ -97,17 +108,13 @@ export async function followUp(
 ): Promise<FollowUp | undefined> {
   if (!task.news) return plan(tx, task);
   const { serial, revision } = task;
-  const now = `'${toIso(context.now())}'::timestamptz`;
+
   const [chunk] = await rows<ChunkEnd & { batches: Batch[] | null }>(
     tx,
     sql`
-      with chunk as (${nextListeners(task)}),
+      with ${nextListeners(task)},
       judged as materialized (
-        select chunk.*, e.*,
-          case when ending = 'restored' then ${sql.raw(anotherUnderWay(serial, now))} else false end as another
-        from chunk
-        left join lateral (select * from services where service_number = chunk.service_number limit 1) s on true
-        cross join lateral (${endingOf(task)}) e
+        select * from listeners, lateral (${endingOf(task, context.now())}) outcome
         where cohort = any(array(select id from cohorts where interruption = ${serial} and joined_in < ${revision}))),
       ended as (
         delete from audience where ctid = any(array(select place from judged where ending is not null))),

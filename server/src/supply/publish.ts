@@ -85,7 +85,7 @@ export function publishInterruption(
       before && !stands(before.shown, now) && stands(stored.shown, now);
     await queueNotices(tx, stored, now, {
       entering: revived ? keys : area.added,
-      someLeave: area.removed.length > 0,
+      leaving: area.removed,
     });
     if (before) await signalSupplyChange(tx, id);
     return replyFor(stored, true, unmatched);

@@ -123,7 +123,7 @@ export async function saveArea(
   if (added.length > 0) {
     await tx.execute(sql`
       insert into interruption_areas (interruption, added_in, shown_until, key)
-      select ${serial}::int, ${revision}::int, ${toIso(stored.shownUntil)}::timestamptz, unnest(${array(added, 'text')})`);
+      select ${serial}::int, ${revision}::int, ${toIso(stored.shownUntil)}::timestamptz, unnest(${array(added.toSorted(), 'text')})`);
   }
   if (removed.length === 0) return;
   // A part that was restored and then dropped from the area still shows as restored.

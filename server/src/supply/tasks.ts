@@ -21,7 +21,7 @@ export interface FollowUp {
   revision: number;
   shown: Interruption;
   at: number;
-  /** Whether some services may have left the area, or had their part restored. */
+  /** Whether some in reach may have left the area, or had their part restored. */
   someLeave: boolean;
   reach: Reach;
   /** The notice for each cohort that gets one, worked out in the first step. */
@@ -36,6 +36,8 @@ export interface Announcement {
   cohort: number;
   notice: Notice;
   hasParts: boolean;
+  /** The services have moved, perhaps to somewhere outside the area. */
+  moved: boolean;
   reach: Reach;
 }
 
@@ -48,7 +50,8 @@ export interface Broadcast {
 export type Task = FollowUp | Announcement | Broadcast;
 
 export function reachesOf(keys: string[]): Reach[] {
-  const services = namesOf(keys, SERVICE);
+  // In order, each chunk stays within a few pages of every index.
+  const services = namesOf(keys, SERVICE).sort();
   const reaches: Reach[] = keys
     .filter(key => key[0] !== SERVICE)
     .map(key => ({ key, after: '' }));
@@ -82,9 +85,12 @@ export interface ChunkEnd {
 /** Selects the `ChunkEnd` of a query's `chunk`. */
 export const CHUNK_END = sql`select count(*) as size, max(service_number) as last from chunk`;
 
-/** Each service `s` of a query's `chunk`, with the `user_id` of each of its links. */
-export const CHUNK_LINKS = sql`
-  chunk s, lateral (select user_id from links where service_number = s.service_number offset 0) l`;
+/** A condition for rows about the services `s` of a query's `chunk` that meet `only`. */
+export function inChunk(only = 'true'): SQL {
+  return sql.raw(
+    `service_number = any(array(select service_number from chunk s where ${only}))`,
+  );
+}
 
 /** What is left of the task after a chunk. */
 export function remainderOf<Some extends Task>(

@@ -47,6 +47,22 @@ export function isUniqueViolation(error: unknown): boolean {
   return (error as { cause?: { code?: string } }).cause?.code === '23505';
 }
 
+/**
+ * Runs a bulk insert that skips the rows already there. `on conflict` doubles the cost of every
+ * row and a repeat is rare, so the first try goes without.
+ */
+export function insertNew<Row>(
+  tx: Db,
+  insert: (onConflict: SQL) => SQL,
+): Promise<Row[]> {
+  return tx
+    .transaction(savepoint => rows<Row>(savepoint, insert(sql``)))
+    .catch((error: unknown) => {
+      if (!isUniqueViolation(error)) throw error;
+      return rows<Row>(tx, insert(sql`on conflict do nothing`));
+    });
+}
+
 /** Tells every instance's listeners, when and if the transaction commits. */
 export async function notify(
   db: Db,
