@@ -82,6 +82,9 @@ test('a declined payment leaves the bill open, and an approved one pays it', asy
   await phone.button('Ir al inicio').click();
   await expect(page.getByTestId('balance')).toContainText('$0');
   await expect(page.getByTestId('balance').getByRole('button')).toHaveCount(0);
+  await phone.button('Estado de cuenta').click();
+  await phone.openTab('Últimos pagos');
+  await expect(page.getByTestId('payment')).toHaveText([/\$45\.000/]);
 });
 
 test('a closed page is resumed or abandoned, and a forgotten one expires', async ({
