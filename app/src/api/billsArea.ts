@@ -1,6 +1,9 @@
 import type { Area } from './areas';
+import { keepOnlyPdfsOf, removeAllPdfs } from './billPdfs';
 import { billsQuery } from './bills';
 import { AHEAD_STALE_TIME, queryClient } from './cache';
+import { cachedServices } from './services';
+import { currentSession } from './session';
 
 export default {
   fetchAheadForService: ({ serviceNumber }) =>
@@ -8,4 +11,11 @@ export default {
       ...billsQuery(serviceNumber),
       staleTime: AHEAD_STALE_TIME,
     }),
+  // This follows each refresh of the services, which is when one is found to be unlinked.
+  async fetchAhead() {
+    const session = currentSession();
+    const linked = cachedServices().map(service => service.serviceNumber);
+    if (session) await keepOnlyPdfsOf(session.userId, linked);
+  },
+  onSignOut: ({ userId }) => removeAllPdfs(userId),
 } satisfies Area;

@@ -31,7 +31,7 @@ export const SIGN_IN = screen(
 export const TAB_SCREENS: Screens<keyof TabParams> = {
   Home: { path: '', component: Home },
 
-  // Bills
+  Bills: screen('bills', () => import('../screens/bills/Bills')),
 
   Report: screen('report', () => import('../screens/reports/Report')),
 
@@ -48,6 +48,8 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   ),
 
   // Bills
+  BillDetail: screen('bill', () => import('../screens/bills/BillDetail')),
+  BillPdf: screen('bill-pdf', () => import('../screens/bills/BillPdf')),
 
   // Statement and consumption
   Statement: screen(

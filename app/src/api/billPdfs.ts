@@ -1,0 +1,113 @@
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import { MINUTE } from '@electricity-bill/domain/core/time';
+import { settings } from '../config/settings';
+import {
+  downloadPdf,
+  findPdf,
+  listPdfs,
+  removePdfs,
+  removeSharedCopies,
+} from '../platform/pdfFiles';
+import { bearer } from './client';
+import { ApiError, type FailureCode } from './errors';
+import { currentSession, expireSession } from './session';
+
+export interface PdfRequest {
+  url: string;
+  headers: Record<string, string>;
+  timeout: number;
+  /** `total` is 0 or less while it is unknown. */
+  onProgress(received: number, total: number): void;
+}
+
+/** There is no `status` without a reply, and no `uri` unless a whole PDF came and was stored. */
+export interface PdfDownload {
+  status?: number;
+  uri?: string;
+}
+
+type PdfBill = Pick<Bill, 'id' | 'serviceNumber' | 'pdfUrl'>;
+
+/** Long enough for 10 MB on a weak signal. */
+const TIMEOUT = 3 * MINUTE;
+
+/** A stored file is named `user.service.bill.version.pdf`, so every such start picks out a set of files. */
+function nameStart(...parts: string[]): string {
+  return parts.map(part => `${part.replace(/[^\w-]/g, '_')}.`).join('');
+}
+
+function fileName(
+  userId: string,
+  { id, serviceNumber, pdfUrl }: PdfBill,
+): string {
+  return `${nameStart(userId, serviceNumber, id, pdfUrl.split('?v=')[1] ?? '')}pdf`;
+}
+
+async function removeUnder(
+  start: string,
+  keep: (name: string) => boolean = () => false,
+): Promise<void> {
+  await removePdfs(
+    (await listPdfs()).filter(name => name.startsWith(start) && !keep(name)),
+  );
+}
+
+function failureOf(status?: number): FailureCode {
+  if (status === 401) return 'UNAUTHORIZED';
+  if (status === 404) return 'NOT_FOUND';
+  // A 200 that is no PDF was cut short, or is a Wi-Fi login page.
+  return status === undefined || status === 200 ? 'NO_REPLY' : 'UNAVAILABLE';
+}
+
+/** The bill's PDF on this phone, downloaded unless this very version is stored. */
+export async function openPdf(
+  bill: PdfBill,
+  onProgress: PdfRequest['onProgress'],
+): Promise<string> {
+  const session = currentSession();
+  if (!session) throw new ApiError('UNAUTHORIZED');
+  const { userId, token } = session;
+  const name = fileName(userId, bill);
+  const stored = await findPdf(name);
+  if (stored) return stored;
+
+  const { status, uri } = await downloadPdf(name, {
+    url: settings.apiUrl + bill.pdfUrl,
+    headers: bearer(token),
+    timeout: TIMEOUT,
+    onProgress,
+  });
+  if (status === 401) await expireSession(token);
+  if (!uri) throw new ApiError(failureOf(status));
+  if (session !== currentSession()) {
+    // The user signed out meanwhile, and must leave nothing behind.
+    await removePdfs([name]);
+    throw new ApiError('UNAUTHORIZED');
+  }
+  await removeUnder(
+    nameStart(userId, bill.serviceNumber, bill.id),
+    other => other === name,
+  );
+  return uri;
+}
+
+/** For a stored file that the viewer cannot read. */
+export async function discardPdf(bill: PdfBill): Promise<void> {
+  const session = currentSession();
+  if (session) await removePdfs([fileName(session.userId, bill)]);
+}
+
+export function keepOnlyPdfsOf(
+  userId: string,
+  serviceNumbers: string[],
+): Promise<void> {
+  return removeUnder(nameStart(userId), name =>
+    serviceNumbers.some(serviceNumber =>
+      name.startsWith(nameStart(userId, serviceNumber)),
+    ),
+  );
+}
+
+export async function removeAllPdfs(userId: string): Promise<void> {
+  await Promise.all([removeUnder(nameStart(userId)), removeSharedCopies()]);
+}

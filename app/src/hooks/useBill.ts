@@ -1,0 +1,61 @@
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { billsQuery } from '../api/bills';
+import { ApiError } from '../api/errors';
+
+type Bills = UseInfiniteQueryResult<Bill[]>;
+
+export interface FoundBill {
+  list: Bills;
+  bill?: Bill;
+  /** The bills that follow it, newest first. */
+  newer: Bill[];
+  /** Why a bill that was not in the list could not be had. */
+  error: unknown;
+  retry(): void;
+}
+
+/** A bill that is not listed is either newer than the stored list or further down it. */
+async function loadUntilListed(list: Bills, billId: string): Promise<true> {
+  let { data: bills = [] } = await list.refetch({
+    cancelRefetch: false,
+    throwOnError: true,
+  });
+  while (!bills.some(bill => bill.id === billId)) {
+    const { data: longer = [] } = await list.fetchNextPage({
+      throwOnError: true,
+    });
+    if (longer.length === bills.length) throw new ApiError('NOT_FOUND');
+    bills = longer;
+  }
+  return true;
+}
+
+/** Takes a bill from its service's list. A listed one costs no request, unless the balance has changed since. */
+export function useBill(serviceNumber: string, billId: string): FoundBill {
+  const list = useInfiniteQuery({
+    ...billsQuery(serviceNumber),
+    refetchOnMount: ({ state }) => state.isInvalidated,
+  });
+  const bills = list.data ?? [];
+  const index = bills.findIndex(bill => bill.id === billId);
+  const search = useQuery({
+    queryKey: ['billSearch', serviceNumber, billId],
+    queryFn: () => loadUntilListed(list, billId),
+    enabled: index < 0,
+    retry: false,
+    gcTime: 0,
+    meta: { stored: false },
+  });
+  return {
+    list,
+    bill: bills[index],
+    newer: bills.slice(0, Math.max(0, index)),
+    error: search.isFetching ? null : search.error,
+    retry: () => search.refetch(),
+  };
+}

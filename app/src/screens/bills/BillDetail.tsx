@@ -1,0 +1,100 @@
+import {
+  capitalise,
+  formatPeriod,
+} from '@electricity-bill/domain/core/dateWords';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { refreshServices } from '../../api/services';
+import { IconButton } from '../../components/IconButton';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Inline } from '../../components/layout';
+import { MenuRow } from '../../components/MenuRow';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { billStrings } from '../../i18n/bills';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
+import type { ScreenProps } from '../../navigation/routes';
+import { BillCheck } from './detail/BillCheck';
+import { LineItems } from './detail/LineItems';
+import { Readings } from './detail/Readings';
+import { Summary } from './detail/Summary';
+import { WhyItChanged } from './detail/WhyItChanged';
+import { WithBill, type OpenBill } from './WithBill';
+
+function Title({ bill, newer }: OpenBill): ReactNode {
+  const t = useStrings(billStrings);
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const steps = [
+    {
+      icon: 'arrow-left',
+      label: t('previousBill'),
+      billId: bill.comparison.previous?.billId,
+    },
+    { icon: 'arrow-right', label: t('nextBill'), billId: newer.at(-1)?.id },
+  ] as const;
+  return (
+    <Inline spread gap="s">
+      <Text variant="title" level={1} aria-live="polite">
+        {capitalise(formatPeriod(bill.period, language))}
+      </Text>
+      {steps.some(step => step.billId) && (
+        <Inline gap="xs">
+          {steps.map(({ billId, ...button }) => (
+            <IconButton
+              key={button.icon}
+              {...button}
+              disabled={billId === undefined}
+              onPress={() => navigation.setParams({ billId })}
+            />
+          ))}
+        </Inline>
+      )}
+    </Inline>
+  );
+}
+
+function Detail(open: OpenBill): ReactNode {
+  const t = useStrings(billStrings);
+  const { bill, list, service } = open;
+  const openPdf = (): void =>
+    openScreen('BillPdf', {
+      billId: bill.id,
+      serviceNumber: bill.serviceNumber,
+    });
+  return (
+    <Page
+      action={
+        <IconButton
+          icon="file-pdf-box"
+          tone="primary"
+          label={t('openPdf')}
+          onPress={openPdf}
+        />
+      }
+      onRefresh={() => Promise.all([list.refetch(), refreshServices()])}
+    >
+      <Title {...open} />
+      <Summary {...open} />
+      <WhyItChanged bill={bill} />
+      <LineItems key={bill.id} bill={bill} />
+      <Readings bill={bill} />
+      <BillCheck bill={bill} />
+      <MenuRow
+        icon="file-pdf-box"
+        title={t('openPdf')}
+        subtitle={t('pdfHelp')}
+        onPress={openPdf}
+      />
+      <LastUpdated query={list} timeZone={service.timeZone} />
+    </Page>
+  );
+}
+
+export default function BillDetail({
+  route,
+}: ScreenProps<'BillDetail'>): ReactNode {
+  return <WithBill {...route.params}>{open => <Detail {...open} />}</WithBill>;
+}

@@ -1,0 +1,87 @@
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import {
+  capitalise,
+  formatDayMonth,
+  formatPeriod,
+  monthName,
+} from '@electricity-bill/domain/core/dateWords';
+import { formatPesos } from '@electricity-bill/domain/core/numbers';
+import { memo, type ReactNode } from 'react';
+import { ListCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Inline } from '../../components/layout';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { billStrings } from '../../i18n/bills';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
+import { shownStatus, StatusPill } from './StatusPill';
+
+export const BillRow = memo(
+  ({ bill, today }: { bill: Bill; today: string }): ReactNode => {
+    const t = useStrings(billStrings);
+    const language = useLanguage();
+    const {
+      id: billId,
+      serviceNumber,
+      amountClp,
+      remainingClp,
+      dueDate,
+    } = bill;
+    const period = formatPeriod(bill.period, language);
+    const amount = formatPesos(amountClp);
+    const due = t(dueDate < today ? 'dueDateWas' : 'dueOn', {
+      date: formatDayMonth(dueDate, language),
+    });
+    const estimated = bill.readingKind === 'estimated' && t('estimated');
+    const remaining =
+      remainingClp > 0 &&
+      remainingClp < amountClp &&
+      t('remaining', { amount: formatPesos(remainingClp) });
+    return (
+      <ListCard
+        label={[
+          capitalise(period),
+          amount,
+          t(shownStatus(bill, today)),
+          due,
+          remaining,
+          estimated,
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => openScreen('BillDetail', { billId, serviceNumber })}
+        action={
+          <IconButton
+            icon="file-pdf-box"
+            tone="primary"
+            label={t('pdfOf', { period })}
+            onPress={() => openScreen('BillPdf', { billId, serviceNumber })}
+          />
+        }
+      >
+        <Inline spread gap="s">
+          <Text variant="strong">
+            {capitalise(monthName(bill.period, language))}
+          </Text>
+          <Text variant="strong">{amount}</Text>
+        </Inline>
+        <Inline spread gap="s">
+          <Text variant="small" colour="secondary">
+            {due}
+          </Text>
+          <StatusPill bill={bill} today={today} />
+        </Inline>
+        {remaining || estimated ? (
+          <Inline spread gap="s">
+            {remaining ? <Text variant="label">{remaining}</Text> : null}
+            {estimated ? (
+              <Pill icon="approximately-equal" label={estimated} />
+            ) : null}
+          </Inline>
+        ) : null}
+      </ListCard>
+    );
+  },
+);

@@ -1,0 +1,198 @@
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import { formatPesos, sum } from '@electricity-bill/domain/core/numbers';
+import { localDate } from '@electricity-bill/domain/core/time';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { FlashList } from '@shopify/flash-list';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { billsQuery } from '../../api/bills';
+import { refreshServices } from '../../api/services';
+import { Banner } from '../../components/Banner';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Column } from '../../components/layout';
+import { Loaded } from '../../components/Loaded';
+import { Page, PageTitle, useRefreshControl } from '../../components/Page';
+import { ServicePicker } from '../../components/ServicePicker';
+import { EmptyState, LoadingState } from '../../components/states';
+import { Text } from '../../components/Text';
+import { UnderlinedTabs } from '../../components/UnderlinedTabs';
+import { WithService } from '../../components/WithService';
+import { useNow } from '../../hooks/useNow';
+import { useSelectedService, useServices } from '../../hooks/useServices';
+import { billStrings } from '../../i18n/bills';
+import { commonStrings } from '../../i18n/common';
+import { useStrings } from '../../i18n/strings';
+import { SPACE } from '../../theme/tokens';
+import { BalanceSummary } from './BalanceSummary';
+import { BillRow } from './BillRow';
+
+const FILTERS = ['all', 'unpaid'] as const;
+
+/** A year's heading, or a bill. */
+type Item = string | Bill;
+
+function underYears(bills: Bill[]): Item[] {
+  return bills.flatMap((bill, index) => {
+    const year = bill.period.slice(0, 4);
+    return bills[index - 1]?.period.startsWith(year) ? [bill] : [year, bill];
+  });
+}
+
+function OlderBills({
+  list,
+  onRetry,
+}: {
+  list: UseInfiniteQueryResult;
+  onRetry: () => void;
+}): ReactNode {
+  const t = useStrings(billStrings);
+  const common = useStrings(commonStrings);
+  if (list.isFetching || !list.isError) return <LoadingState />;
+  return (
+    <Banner
+      tone="warning"
+      message={t('olderFailed')}
+      action={{ label: common('retry'), onPress: onRetry }}
+    />
+  );
+}
+
+function BillList({ service }: { service: LinkedService }): ReactNode {
+  const t = useStrings(billStrings);
+  const hasOthers = useServices().length > 1;
+  const today = localDate(useNow(), service.timeZone);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [nearEnd, setNearEnd] = useState<number>();
+  const list = useInfiniteQuery(billsQuery(service.serviceNumber));
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([list.refetch(), refreshServices()]),
+  );
+
+  const {
+    data: bills = [],
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  } = list;
+  const shown =
+    filter === 'all' ? bills : bills.filter(bill => bill.remainingClp > 0);
+  const unlistedDebtClp =
+    service.balanceClp - sum(bills.map(bill => bill.remainingClp));
+  // Unpaid bills are all listed once they add up to the balance.
+  const hasMore = hasNextPage && (filter === 'all' || unlistedDebtClp > 0);
+  const wantsMore =
+    hasMore && (filter === 'unpaid' || nearEnd === bills.length);
+  useEffect(() => {
+    if (wantsMore && !isFetching && !isError) fetchNextPage();
+  }, [wantsMore, isFetching, isError, fetchNextPage, bills.length]);
+
+  const hasEarlierDebt =
+    bills.at(-1)?.carriesOpeningBalance && unlistedDebtClp > 0;
+  const emptyState =
+    bills.length === 0 ? (
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('noBillsTitle')}
+        message={t('noBillsMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon="check"
+        tone="good"
+        title={t('noneUnpaidTitle')}
+        message={t('noneUnpaidMessage')}
+      />
+    );
+
+  return (
+    <FlashList
+      data={underYears(shown)}
+      extraData={today}
+      keyExtractor={item =>
+        typeof item === 'string' ? `year ${item}` : `bill ${item.id}`
+      }
+      getItemType={item => typeof item}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {typeof item === 'string' ? (
+            <Text
+              variant="label"
+              colour="secondary"
+              level={2}
+              style={styles.year}
+            >
+              {item}
+            </Text>
+          ) : (
+            <BillRow bill={item} today={today} />
+          )}
+        </View>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => setNearEnd(bills.length)}
+      onEndReachedThreshold={2}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          <PageTitle title={t('title')} />
+          {hasOthers && <ServicePicker service={service} />}
+          <BalanceSummary service={service} />
+          <LastUpdated
+            query={{ ...list, isError: isError && !list.isFetchNextPageError }}
+          />
+          {bills.length > 0 && (
+            <UnderlinedTabs
+              tabs={FILTERS.map(value => ({ value, label: t(value) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column style={styles.footer}>
+          <Loaded query={list}>
+            {() => {
+              if (hasMore)
+                return (
+                  <OlderBills list={list} onRetry={() => fetchNextPage()} />
+                );
+              if (hasEarlierDebt)
+                return (
+                  <Banner
+                    message={t('earlierDebt', {
+                      amount: formatPesos(unlistedDebtClp),
+                    })}
+                  />
+                );
+              return shown.length === 0 && emptyState;
+            }}
+          </Loaded>
+        </Column>
+      }
+    />
+  );
+}
+
+export default function Bills(): ReactNode {
+  const hasService = useSelectedService() !== undefined;
+  return (
+    <Page scroll={!hasService}>
+      <WithService>
+        {service => <BillList key={service.serviceNumber} service={service} />}
+      </WithService>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: SPACE.xl, paddingBottom: SPACE.s },
+  item: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.m },
+  year: { marginTop: SPACE.s },
+  footer: { padding: SPACE.xl, paddingTop: 0 },
+});

@@ -1,0 +1,49 @@
+import type { Bill } from '@electricity-bill/domain/billing/schemas';
+import type { ReactNode } from 'react';
+import { Page } from '../../components/Page';
+import { FailedState, LoadingState } from '../../components/states';
+import { WithService } from '../../components/WithService';
+import { useBill, type FoundBill } from '../../hooks/useBill';
+import { useService } from '../../hooks/useServices';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+
+export interface OpenBill extends Pick<FoundBill, 'list' | 'newer'> {
+  bill: Bill;
+  service: LinkedService;
+}
+
+interface Props {
+  billId: string;
+  children: (open: OpenBill) => ReactNode;
+}
+
+function WithListedBill({
+  service,
+  billId,
+  children,
+}: Props & { service: LinkedService }): ReactNode {
+  const { list, bill, newer, error, retry } = useBill(
+    service.serviceNumber,
+    billId,
+  );
+  if (bill) return children({ list, bill, newer, service });
+  return (
+    <Page>
+      {error ? <FailedState error={error} onRetry={retry} /> : <LoadingState />}
+    </Page>
+  );
+}
+
+/** Gives its children a bill to make a page of, or shows a page that says why there is none. */
+export function WithBill({
+  serviceNumber,
+  ...rest
+}: Props & { serviceNumber: string }): ReactNode {
+  const service = useService(serviceNumber);
+  if (service) return <WithListedBill service={service} {...rest} />;
+  return (
+    <Page>
+      <WithService serviceNumber={serviceNumber}>{() => null}</WithService>
+    </Page>
+  );
+}

@@ -1,0 +1,120 @@
+import { historyStrip } from '@electricity-bill/domain/billing/history';
+import type {
+  Bill,
+  MonthOfUse,
+} from '@electricity-bill/domain/billing/schemas';
+import {
+  formatPeriod,
+  monthName,
+} from '@electricity-bill/domain/core/dateWords';
+import { formatNumber } from '@electricity-bill/domain/core/numbers';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Column, Divider, Inline } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { readingStrings } from '../../../i18n/billReadings';
+import { useLanguage } from '../../../i18n/language';
+import { useStrings } from '../../../i18n/strings';
+import { themedStyles, useColours } from '../../../theme/theme';
+import { SPACE } from '../../../theme/tokens';
+
+const TALLEST_BAR = 64;
+
+export function HistoryStrip({ bill }: { bill: Bill }): ReactNode {
+  const t = useStrings(readingStrings);
+  const language = useLanguage();
+  const styles = useStyles();
+  const colours = useColours();
+  const { history } = bill;
+  if (history.length < 2) return null;
+
+  const describe = ({ period, kwh, estimated }: MonthOfUse): string =>
+    `${formatPeriod(period, language)}: ${kwh === 0 ? t('noReading') : `${formatNumber(kwh)} kWh`}${estimated ? `, ${t('estimated')}` : ''}`;
+  return (
+    <>
+      <Divider />
+      <Inline spread gap="s">
+        <Text variant="label" level={3}>
+          {t('history')}
+        </Text>
+        <Text variant="caption" colour="secondary">
+          {t('highest', {
+            kwh: formatNumber(Math.max(...history.map(month => month.kwh)), 0),
+          })}
+        </Text>
+      </Inline>
+      <View
+        accessible
+        role="img"
+        aria-label={history.map(describe).join('. ')}
+        style={styles.strip}
+      >
+        {historyStrip(bill.period, history).map(
+          ({ period, kwh, estimated, share }) => {
+            const current = period === bill.period;
+            const ink = current ? colours.primary : colours.outline;
+            return (
+              <Column key={period} grow gap="xs">
+                <View style={styles.slot}>
+                  {kwh !== undefined && (
+                    <View
+                      style={[
+                        styles.bar,
+                        { height: share * TALLEST_BAR, borderColor: ink },
+                        !estimated && { backgroundColor: ink },
+                      ]}
+                    />
+                  )}
+                </View>
+                <Text
+                  variant={current ? 'tag' : 'caption'}
+                  colour={current ? 'primary' : 'secondary'}
+                  centred
+                >
+                  {monthName(period, language).charAt(0).toUpperCase()}
+                </Text>
+              </Column>
+            );
+          },
+        )}
+      </View>
+      <Inline aria-hidden wrap>
+        <Inline gap="xs">
+          <View style={[styles.key, styles.currentKey]} />
+          <Text variant="caption" colour="secondary">
+            {t('thisBill')}
+          </Text>
+        </Inline>
+        {history.some(month => month.estimated) && (
+          <Inline gap="xs">
+            <View style={styles.key} />
+            <Text variant="caption" colour="secondary">
+              {t('estimated')}
+            </Text>
+          </Inline>
+        )}
+      </Inline>
+    </>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  strip: { flexDirection: 'row' },
+  slot: {
+    height: TALLEST_BAR,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACE.xs,
+  },
+  bar: { borderWidth: 1, borderRadius: 3 },
+  key: {
+    width: 10,
+    height: 10,
+    borderWidth: 1,
+    borderRadius: 3,
+    borderColor: colours.outline,
+  },
+  currentKey: {
+    borderColor: colours.primary,
+    backgroundColor: colours.primary,
+  },
+}));
