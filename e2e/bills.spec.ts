@@ -224,7 +224,7 @@ test('every kind of reading reads rightly and raises no false alarm', async ({
     [
       read('2025-05', 110, 810, 400),
       [
-        'corrige el consumo estimado de marzo 2025 y abril 2025',
+        'corrige el consumo estimado de marzo y abril 2025',
         '= 700',
         '-300 kWh',
         '400 kWh',

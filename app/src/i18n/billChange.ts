@@ -18,7 +18,7 @@ export const changeStrings = defineStrings('billChange', {
     against: '{{now}} frente a {{before}}',
     days: '{{count}} días',
     perDay: '{{kwh}} kWh al día',
-    perKwh: '{{price}} por kWh',
+    perKwh: '{{price}} el kWh promedio',
 
     daysUp: 'Más días',
     daysDown: 'Menos días',
@@ -73,7 +73,7 @@ export const changeStrings = defineStrings('billChange', {
     against: '{{now}} against {{before}}',
     days: '{{count}} days',
     perDay: '{{kwh}} kWh a day',
-    perKwh: '{{price}} per kWh',
+    perKwh: '{{price}} an average kWh',
 
     daysUp: 'More days',
     daysDown: 'Fewer days',

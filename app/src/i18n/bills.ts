@@ -34,7 +34,7 @@ export const billStrings = defineStrings('bills', {
     dueIn_one: 'Vence mañana',
     dueIn_other: 'Vence en {{count}} días',
     overdueBy_one: 'Vencida hace {{count}} día',
-    overdueBy_other: 'Vencida hace {{count}} días',
+    overdueBy_other: 'Vencida hace {{days}} días',
     becomesCredit: 'Este monto es un abono: se descuenta de tus otras boletas.',
     corrected:
       'Boleta corregida el {{date}}. Su monto original era {{amount}}.',
@@ -103,7 +103,7 @@ export const billStrings = defineStrings('bills', {
     dueIn_one: 'Due tomorrow',
     dueIn_other: 'Due in {{count}} days',
     overdueBy_one: '{{count}} day overdue',
-    overdueBy_other: '{{count}} days overdue',
+    overdueBy_other: '{{days}} days overdue',
     becomesCredit: 'This amount is a credit: it comes off your other bills.',
     corrected:
       'This bill was corrected on {{date}}. Its original amount was {{amount}}.',

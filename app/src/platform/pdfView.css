@@ -2,7 +2,9 @@
   position: absolute;
   inset: 0;
   overflow: auto;
-  scrollbar-gutter: stable;
+  scrollbar-gutter: stable both-edges;
+  scrollbar-width: thin;
+  padding-top: 8px;
 }
 
 .pdfPage {

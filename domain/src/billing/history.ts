@@ -1,4 +1,4 @@
-import { formatPeriod } from '../core/dateWords';
+import { formatPeriod, monthName } from '../core/dateWords';
 import type { Language } from '../core/text';
 import { addMonths } from '../core/time';
 import { tidy } from './readings';
@@ -48,12 +48,16 @@ export function historyStrip(
   });
 }
 
-/** `enero 2026, febrero 2026 y marzo 2026`. Hermes has no `Intl.ListFormat`. */
+/** `diciembre 2025, enero y febrero 2026`. Hermes has no `Intl.ListFormat`. */
 export function formatPeriods(
   periods: readonly string[],
   language: Language,
 ): string {
-  const names = periods.map(period => formatPeriod(period, language));
+  const names = periods.map((period, index) =>
+    periods[index + 1]?.startsWith(period.slice(0, 4))
+      ? monthName(period, language)
+      : formatPeriod(period, language),
+  );
   const last = names.splice(-1);
   return [names.join(', '), ...last]
     .filter(Boolean)

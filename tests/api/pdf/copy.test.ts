@@ -73,9 +73,7 @@ it('shows how a catch-up comes to its kWh', async () => {
       { ...third, readingPrev: first.readingPrev },
     ];
   });
-  expect(text).toContain(
-    'corrige el consumo estimado de enero 2026 y febrero 2026',
-  );
+  expect(text).toContain('corrige el consumo estimado de enero y febrero 2026');
   expect(text).toContain('Ya cobrado por estimación -539 kWh');
 });
 

@@ -13,7 +13,7 @@ import { billsQuery } from '../../api/bills';
 import { refreshServices } from '../../api/services';
 import { Banner } from '../../components/Banner';
 import { LastUpdated } from '../../components/LastUpdated';
-import { Column } from '../../components/layout';
+import { Column, Inline } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { ServicePicker } from '../../components/ServicePicker';
@@ -139,12 +139,17 @@ function BillList({ service }: { service: LinkedService }): ReactNode {
       refreshControl={refreshControl}
       ListHeaderComponent={
         <Column style={styles.header}>
-          <PageTitle title={t('title')} />
+          <Inline spread>
+            <PageTitle title={t('title')} />
+            <LastUpdated
+              query={{
+                ...list,
+                isError: isError && !list.isFetchNextPageError,
+              }}
+            />
+          </Inline>
           {hasOthers && <ServicePicker service={service} />}
           <BalanceSummary service={service} />
-          <LastUpdated
-            query={{ ...list, isError: isError && !list.isFetchNextPageError }}
-          />
           {bills.length > 0 && (
             <UnderlinedTabs
               tabs={FILTERS.map(value => ({ value, label: t(value) }))}

@@ -1,11 +1,12 @@
 import type { Bill } from '@electricity-bill/domain/billing/schemas';
-import type { ReactNode } from 'react';
+import type { LinkedService } from '@electricity-bill/domain/services/schemas';
+import { useEffect, type ReactNode } from 'react';
+import { selectService } from '../../api/selection';
 import { Page } from '../../components/Page';
 import { FailedState, LoadingState } from '../../components/states';
 import { WithService } from '../../components/WithService';
 import { useBill, type FoundBill } from '../../hooks/useBill';
 import { useService } from '../../hooks/useServices';
-import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 
 export interface OpenBill extends Pick<FoundBill, 'list' | 'newer'> {
   bill: Bill;
@@ -25,6 +26,11 @@ function WithListedBill({
   const { list, bill, newer, error, retry } = useBill(
     service.serviceNumber,
     billId,
+  );
+  // The header's company follows the selected service, and a link may name another.
+  useEffect(
+    () => selectService(service.serviceNumber),
+    [service.serviceNumber],
   );
   if (bill) return children({ list, bill, newer, service });
   return (

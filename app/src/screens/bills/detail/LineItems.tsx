@@ -69,7 +69,7 @@ function Line({ line }: { line: BillLine }): ReactNode {
       >
         <Column grow>
           <AmountLine
-            label={line.label}
+            label={line.label.replace(/(\d) (?=kWh)/g, '$1\u00a0')}
             note={[isCredit && t('credit'), formatLineRate(line)]
               .filter(Boolean)
               .join(' · ')}
@@ -222,6 +222,6 @@ const useStyles = themedStyles(colours => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SWATCH + SPACE.s,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.s,
   },
 }));

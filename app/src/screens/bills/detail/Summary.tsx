@@ -1,7 +1,11 @@
 import type { Bill } from '@electricity-bill/domain/billing/schemas';
 import { isOverdue } from '@electricity-bill/domain/books/status';
 import { formatDate } from '@electricity-bill/domain/core/dateWords';
-import { formatPesos, sum } from '@electricity-bill/domain/core/numbers';
+import {
+  formatNumber,
+  formatPesos,
+  sum,
+} from '@electricity-bill/domain/core/numbers';
 import { daysBetween, localDate } from '@electricity-bill/domain/core/time';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
@@ -25,7 +29,7 @@ function Countdown({ days }: { days: number }): ReactNode {
   if (days < 0) {
     return (
       <Text variant="label" colour="danger">
-        {t('overdueBy', { count: -days })}
+        {t('overdueBy', { count: -days, days: formatNumber(-days) })}
       </Text>
     );
   }

@@ -34,8 +34,24 @@ function against(now: string, before: string): string {
 }
 
 /** The fewest decimals at which two figures do not look equal. */
-function decimalsApart(now: number, before: number, fewest: number): number {
-  return now.toFixed(fewest) === before.toFixed(fewest) ? 3 : fewest;
+function decimalsApart(now: number, before: number): number {
+  return (
+    [1, 2].find(
+      decimals => now.toFixed(decimals) !== before.toFixed(decimals),
+    ) ?? 3
+  );
+}
+
+/** Use per day, when both bills have it. The days then have a part of their own. */
+function dailyFigures(bill: Bill, { earlier }: Comparison): string | undefined {
+  const now = kwhPerDay(bill.kwh, billedDays(bill));
+  const before = kwhPerDay(earlier.kwh, earlier.days);
+  if (!now || !before) return undefined;
+  const decimals = decimalsApart(now, before);
+  return against(
+    t('perDay', { kwh: formatNumber(now, decimals) }),
+    formatNumber(before, decimals),
+  );
 }
 
 function correctedMonths({ catchUp }: Bill): string {
@@ -45,44 +61,36 @@ function correctedMonths({ catchUp }: Bill): string {
 export function describePart(
   { cause, amountClp, label }: ChangePart,
   bill: Bill,
-  { earlier }: Comparison,
+  comparison: Comparison,
 ): PartWords {
+  const { earlier } = comparison;
   const way = amountClp > 0 ? 'Up' : 'Down';
-  const days = billedDays(bill);
-  const kwhFigures = against(
-    `${formatNumber(bill.kwh)} kWh`,
-    formatNumber(earlier.kwh),
-  );
+  const daily = dailyFigures(bill, comparison);
+  const kwhFigures =
+    daily ??
+    against(`${formatNumber(bill.kwh)} kWh`, formatNumber(earlier.kwh));
   switch (cause) {
     case 'days':
       return {
         name: t(`days${way}`),
-        figures: against(t('days', { count: days ?? 0 }), `${earlier.days}`),
+        figures: against(
+          t('days', { count: billedDays(bill) ?? 0 }),
+          `${earlier.days}`,
+        ),
         why: t(`days${way}Why`),
       };
     case 'use': {
-      const now = kwhPerDay(bill.kwh, days);
-      const before = kwhPerDay(earlier.kwh, earlier.days);
-      if (!now || !before)
-        return {
-          name: t(`use${way}`),
-          figures: kwhFigures,
-          why: t(`use${way}Why`),
-        };
-      const decimals = decimalsApart(now, before, 1);
+      const use = daily ? 'dailyUse' : 'use';
       return {
-        name: t(`dailyUse${way}`),
-        figures: against(
-          t('perDay', { kwh: formatNumber(now, decimals) }),
-          formatNumber(before, decimals),
-        ),
-        why: t(`dailyUse${way}Why`),
+        name: t(`${use}${way}`),
+        figures: kwhFigures,
+        why: t(`${use}${way}Why`),
       };
     }
     case 'price': {
       const now = bill.groups.energy / bill.kwh;
       const before = earlier.energyClp / earlier.kwh;
-      const decimals = decimalsApart(now, before, 1);
+      const decimals = decimalsApart(now, before);
       return {
         name: t(cause),
         figures: against(
