@@ -150,9 +150,11 @@ test.each([
 
 test('consumption adds up the bills of one period, and averages those with a reading', () => {
   const used = (period: string, kwh: number) => ({
+    ...bill('01', 10),
+    serviceNumber: '1-9',
+    lines: [],
     period,
     kwh,
-    amountClp: 10,
   });
   expect(consumptionOf([used('2026-01', 0)]).averageKwh).toBeUndefined();
   expect(

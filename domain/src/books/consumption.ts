@@ -1,15 +1,13 @@
-import { tidy } from '../billing/readings';
+import { monthsOfUse } from '../billing/history';
 import type { BillRecord } from '../billing/records';
+import type { MonthOfUse } from '../billing/schemas';
 import { sum } from '../core/numbers';
 
 export const CONSUMPTION_PERIODS = 24;
 
-export interface PeriodOfUse {
-  period: string;
-  /** 0 means that the meter was not read. */
-  kwh: number;
+/** 0 kWh means that the meter was not read. */
+export interface PeriodOfUse extends MonthOfUse {
   amountClp: number;
-  estimated: boolean;
 }
 
 export interface Consumption {
@@ -20,23 +18,18 @@ export interface Consumption {
   highest?: PeriodOfUse;
 }
 
-type Billed = Pick<BillRecord, 'period' | 'kwh' | 'amountClp' | 'readingKind'>;
-
 /** The last 24 periods of `bills`, which is newest first. Periods with no reading do not count in the average. */
-export function consumptionOf(bills: readonly Billed[]): Consumption {
-  const byPeriod = new Map<string, PeriodOfUse>();
-  for (const { period, kwh, amountClp, readingKind } of bills) {
-    const later = byPeriod.get(period);
-    byPeriod.set(period, {
-      period,
-      kwh: tidy(kwh + (later?.kwh ?? 0)),
-      amountClp: amountClp + (later?.amountClp ?? 0),
-      estimated: later?.estimated ?? readingKind === 'estimated',
-    });
-  }
-  const periods = [...byPeriod.values()]
-    .slice(0, CONSUMPTION_PERIODS)
-    .reverse();
+export function consumptionOf(bills: readonly BillRecord[]): Consumption {
+  const periods = monthsOfUse(bills, '')
+    .slice(-CONSUMPTION_PERIODS)
+    .map(month => ({
+      ...month,
+      amountClp: sum(
+        bills
+          .filter(bill => bill.period === month.period)
+          .map(bill => bill.amountClp),
+      ),
+    }));
   const read = periods.filter(({ kwh }) => kwh > 0);
   if (read.length === 0) return { periods };
   return {

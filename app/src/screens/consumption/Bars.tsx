@@ -158,7 +158,7 @@ export function Bars({ consumption, selected, width }: Props): ReactNode {
                 ? colours.primary
                 : colours.secondary
           }
-          faint={estimated}
+          faint={Boolean(estimated)}
           growth={growth}
         />
       ))}
