@@ -23,6 +23,8 @@ export default defineConfig({
     viewport: { width: 360, height: 640 },
     locale: 'es-CL',
     timezoneId: 'America/Santiago',
+    // Otherwise the app would ask for it, over every journey's first screen.
+    permissions: ['notifications'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

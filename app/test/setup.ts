@@ -25,3 +25,11 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({ service }) => entries.delete(service),
   };
 });
+jest.mock('@notifee/react-native', () => require('./support/notifee'));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => 2),
+  stop: jest.fn(async () => true),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+  NETWORK_TYPE_ANY: 1,
+}));

@@ -1,8 +1,11 @@
 import { createRoot } from 'react-dom/client';
+import { holdTap } from '../src/api/inbox/taps';
 import { App } from '../src/App';
 import { afterFirstDraw } from '../src/navigation/firstDraw';
 import { preloadScreens } from '../src/navigation/screens';
+import { watchTaps } from '../src/platform/tray';
 
+watchTaps(holdTap);
 createRoot(document.getElementById('root')!).render(<App />);
 
 afterFirstDraw(() => {

@@ -29,6 +29,21 @@ self.addEventListener('fetch', event => {
   }
 });
 
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(handToApp(event.notification.data));
+});
+
+/** A new page gets the message once its scripts have run. */
+async function handToApp(tap) {
+  const pages = await self.clients.matchAll({ type: 'window' });
+  const page =
+    pages.find(({ url }) => SCREEN.test(new URL(url).pathname)) ??
+    (await self.clients.openWindow('/'));
+  page?.postMessage({ tap });
+  await page?.focus();
+}
+
 /** The build before this one stays, since an open page may still ask for its files. */
 async function dropOldBuilds() {
   const others = (await caches.keys()).filter(id => id !== BUILD.id);

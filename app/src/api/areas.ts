@@ -20,6 +20,7 @@ export interface Area {
 
 const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./accountArea'),
+  () => import('./inbox/inboxArea'),
   () => import('./queue/queueArea'),
   () => import('./supplyArea'),
   () => import('./billsArea'),

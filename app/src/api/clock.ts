@@ -12,6 +12,10 @@ export function toServerTime(phoneTime: number): number {
   return phoneTime + usePreferences.getState().clockOffset;
 }
 
+export function toPhoneTime(serverTime: number): number {
+  return serverTime - usePreferences.getState().clockOffset;
+}
+
 /** The server read its clock at some moment between `sentAt`, by the phone's clock, and now. */
 export function correctClock(serverTime: number, sentAt: number): void {
   const agrees =

@@ -18,10 +18,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
-  query: Pick<
-    UseQueryResult,
-    'dataUpdatedAt' | 'isError' | 'isFetching' | 'refetch'
-  >;
+  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'isError' | 'isFetching'> & {
+    refetch(): unknown;
+  };
   /** The selected service's, unless given. */
   timeZone?: TimeZone;
 }

@@ -3,6 +3,7 @@ import { defineStrings } from './strings';
 export const homeStrings = defineStrings('home', {
   es: {
     inbox: 'Notificaciones',
+    inboxUnread: 'Notificaciones, {{count}} sin leer',
     balance: 'Saldo por pagar',
     overdue: 'Vencido',
     dueToday: 'Vence hoy',
@@ -24,6 +25,7 @@ export const homeStrings = defineStrings('home', {
   },
   en: {
     inbox: 'Notifications',
+    inboxUnread: 'Notifications, {{count}} unread',
     balance: 'Balance due',
     overdue: 'Overdue',
     dueToday: 'Due today',

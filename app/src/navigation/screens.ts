@@ -68,6 +68,10 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   ),
 
   // Notifications
+  Notifications: screen(
+    'notifications',
+    () => import('../screens/notifications/Notifications'),
+  ),
 
   // Payments
   Pay: screen('pay', () => import('../screens/pay/Pay')),

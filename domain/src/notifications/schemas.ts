@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { instant, serviceNumber, text } from '../core/fields';
 import { feedQuery, MAX_PAGE } from '../core/lists';
-import { NOTIFICATION_TYPES } from './facts';
+import { NOTIFICATION_TYPES, type NoticeKind, TYPE_OF } from './facts';
 
 const notificationType = z.enum(NOTIFICATION_TYPES);
 
@@ -15,6 +15,9 @@ export const notification = z.object({
   serviceNumber: z.string(),
   serviceName: z.string(),
   type: notificationType,
+  kind: z
+    .enum(Object.keys(TYPE_OF) as NoticeKind[])
+    .describe('What happened, more exactly than the type'),
   title: z.string(),
   body: z.string(),
   target: z

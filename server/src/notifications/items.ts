@@ -92,6 +92,7 @@ export function presentItem(item: Item): Notification {
     serviceNumber: item.serviceNumber,
     serviceName: reader.serviceName,
     type: TYPE_OF[item.facts.kind],
+    kind: item.facts.kind,
     ...wordNotice(item.facts, reader),
     ...subjectOf(item),
     alert: alertOf(item),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { countUnread, useInbox } from '../../api/inbox/state';
 import { IconButton } from '../../components/IconButton';
 import { homeStrings } from '../../i18n/home';
 import { useStrings } from '../../i18n/strings';
@@ -6,10 +7,12 @@ import { openScreen } from '../../navigation/navigate';
 
 export function InboxBell(): ReactNode {
   const t = useStrings(homeStrings);
+  const count = useInbox(countUnread);
   return (
     <IconButton
       icon="bell-outline"
-      label={t('inbox')}
+      label={count > 0 ? t('inboxUnread', { count }) : t('inbox')}
+      count={count}
       onPress={() => openScreen('Notifications')}
     />
   );

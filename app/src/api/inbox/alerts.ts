@@ -1,0 +1,93 @@
+import {
+  chooseAlerts,
+  supersededIds,
+} from '@electricity-bill/domain/notifications/alerts';
+import type { Notification } from '@electricity-bill/domain/notifications/schemas';
+import { notificationStrings } from '../../i18n/notifications';
+import * as tray from '../../platform/tray';
+import type { Alert } from '../../platform/trayTypes';
+import { toPhoneTime } from '../clock';
+import type { Session } from '../session';
+import { useInbox } from './state';
+import type { Inbox } from './store';
+
+/** Says whether the tray can be used. Android shows nothing on a channel that was never created. */
+export async function prepareTray(): Promise<boolean> {
+  if ((await tray.readPermission()) !== 'granted') return false;
+  await tray.nameChannels(notificationStrings.t);
+  return true;
+}
+
+export async function canAlertOfFaults(): Promise<boolean> {
+  return (
+    (await tray.readPermission()) === 'granted' &&
+    !(await tray.isChannelBlocked('fault'))
+  );
+}
+
+function toAlert(notice: Notification): Alert {
+  const { id, userId, serviceNumber, target, title, body, sentAt } = notice;
+  return {
+    id: notice.thread,
+    channel: notice.alert === 'silent' ? 'quiet' : notice.type,
+    title,
+    body,
+    at: toPhoneTime(Date.parse(sentAt)),
+    tap: {
+      key: `${id}/${sentAt}`,
+      userId,
+      noticeId: id,
+      serviceNumber,
+      target,
+    },
+  };
+}
+
+/** Puts what a sync has just brought in the tray. */
+export async function announce(
+  inbox: Inbox,
+  fresh: Notification[],
+): Promise<void> {
+  const alerts = chooseAlerts(fresh).map(toAlert);
+  if (alerts.length === 0 || !(await prepareTray())) return;
+  const shown = new Set((await tray.listShown()).map(({ tap }) => tap.key));
+  for (const alert of alerts) {
+    if (inbox.open && !shown.has(alert.tap.key))
+      await tray.show(alert).catch(console.warn);
+  }
+}
+
+/** Takes out what has been read, is out of date, left with its service, or is another user's. */
+export async function tidyTray(inbox: Inbox): Promise<void> {
+  const shown = await tray.listShown();
+  if (!inbox.open || shown.length === 0) return;
+  const { items, hasOlder } = useInbox.getState();
+  const superseded = supersededIds(items);
+  const oldest = hasOlder ? Number(items.at(-1)?.id) : 0;
+  const isSpent = (id: string): boolean => {
+    const item = items.find(other => other.id === id);
+    if (item) return item.read || superseded.has(id);
+    return Number(id) > oldest && Number(id) <= (inbox.stored.checkpoint ?? 0);
+  };
+  await tray.remove(
+    shown
+      .filter(
+        ({ tap }) =>
+          tap.userId !== inbox.session.userId ||
+          (tap.noticeId !== undefined && isSpent(tap.noticeId)),
+      )
+      .map(({ id }) => id),
+  );
+}
+
+export async function showTest({ userId }: Session): Promise<void> {
+  if (!(await prepareTray())) return;
+  await tray.show({
+    id: 'test',
+    channel: 'general',
+    title: notificationStrings.t('testTitle'),
+    body: notificationStrings.t('testBody'),
+    at: Date.now(),
+    tap: { key: `test/${Date.now()}`, userId },
+  });
+}

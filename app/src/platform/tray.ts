@@ -1,0 +1,155 @@
+// The only file that knows notifee.
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { phoneStorage } from '../api/storage';
+import type { Alert, Channel, Permission, Shown, Tap } from './trayTypes';
+
+const IMPORTANCE: Record<Channel, AndroidImportance> = {
+  scheduledCut: AndroidImportance.HIGH,
+  fault: AndroidImportance.HIGH,
+  supplyStatus: AndroidImportance.DEFAULT,
+  overdue: AndroidImportance.DEFAULT,
+  general: AndroidImportance.DEFAULT,
+  quiet: AndroidImportance.LOW,
+};
+
+const ASKED = 'notificationsAsked';
+
+export async function readPermission(): Promise<Permission> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted';
+  // Android says "denied" before it has ever asked.
+  const asked =
+    Platform.OS === 'android'
+      ? await phoneStorage.read(ASKED)
+      : authorizationStatus === AuthorizationStatus.DENIED;
+  return asked ? 'denied' : 'unasked';
+}
+
+export async function requestPermission(): Promise<void> {
+  await notifee.requestPermission();
+  await phoneStorage.write(ASKED, true);
+}
+
+export function isChannelBlocked(channel: Channel): Promise<boolean> {
+  return notifee.isChannelBlocked(channel);
+}
+
+/** Creates Android's channels, or renames them. What the user set on them stays. */
+export function nameChannels(
+  name: (channel: Channel) => string,
+): Promise<void> {
+  return notifee.createChannels(
+    (Object.keys(IMPORTANCE) as Channel[]).map(id => ({
+      id,
+      name: name(id),
+      importance: IMPORTANCE[id],
+      ...(id !== 'quiet' && { sound: 'default' }),
+    })),
+  );
+}
+
+/** notifee reads text as HTML on Android. */
+function plain(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text
+    .replace(/&/g, '&amp;')
+    .replace(/</g, '&lt;')
+    .replace(/\n/g, '<br>');
+}
+
+function toNotification({
+  id,
+  channel,
+  title,
+  body,
+  at,
+  tap,
+}: Alert): Notification {
+  return {
+    id,
+    title: plain(title),
+    body: plain(body),
+    data: { tap: JSON.stringify(tap) },
+    android: {
+      channelId: channel,
+      smallIcon: 'ic_notification',
+      // Without it, a tap does not open the app.
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: plain(body) },
+      timestamp: at,
+      showTimestamp: true,
+    },
+    ios: {
+      ...(tap.serviceNumber && { threadId: tap.serviceNumber }),
+      ...(channel === 'quiet'
+        ? { interruptionLevel: 'passive' }
+        : { sound: 'default' }),
+    },
+  };
+}
+
+function tapOf(notification?: Notification): Tap | undefined {
+  const json = notification?.data?.tap;
+  return typeof json === 'string' ? JSON.parse(json) : undefined;
+}
+
+export async function show(alert: Alert): Promise<void> {
+  await notifee.displayNotification(toNotification(alert));
+}
+
+/** Shows it at `alert.at`, which must lie ahead, even with the app closed or the phone dozing. */
+export async function schedule(alert: Alert): Promise<void> {
+  await notifee.createTriggerNotification(toNotification(alert), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: alert.at,
+    // Android 14 drops exact alarms, without a word, unless the user has granted them.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+}
+
+export async function listShown(): Promise<Shown[]> {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed.flatMap(({ notification }) => {
+    const tap = tapOf(notification);
+    return tap && notification.id ? { id: notification.id, tap } : [];
+  });
+}
+
+export function listScheduled(): Promise<string[]> {
+  return notifee.getTriggerNotificationIds();
+}
+
+/** Takes them out of the tray and off the schedule. */
+export async function remove(ids: string[]): Promise<void> {
+  if (ids.length > 0) await notifee.cancelAllNotifications(ids);
+}
+
+export function removeAll(): Promise<void> {
+  return notifee.cancelAllNotifications();
+}
+
+/** Call it once, as the app's code loads. One tap can be reported twice. */
+export function watchTaps(onTap: (tap: Tap) => void): void {
+  const report = (notification?: Notification): void => {
+    const tap = tapOf(notification);
+    if (tap) onTap(tap);
+  };
+  const onEvent = async ({ type, detail }: Event): Promise<void> => {
+    if (type === EventType.PRESS) report(detail.notification);
+  };
+  notifee.onBackgroundEvent(onEvent);
+  notifee.onForegroundEvent(onEvent);
+  notifee
+    .getInitialNotification()
+    .then(initial => report(initial?.notification), console.warn);
+}

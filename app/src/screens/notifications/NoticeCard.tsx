@@ -1,0 +1,118 @@
+import { formatMoment } from '@electricity-bill/domain/core/dateWords';
+import { DEFAULT_TIME_ZONE } from '@electricity-bill/domain/core/time';
+import type { NoticeKind } from '@electricity-bill/domain/notifications/facts';
+import type { Notification } from '@electricity-bill/domain/notifications/schemas';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { markRead, openTarget } from '../../api/inbox/actions';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { Icon, IconCircle, type IconName } from '../../components/Icon';
+import { Column, Inline } from '../../components/layout';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { useService } from '../../hooks/useServices';
+import { useLanguage } from '../../i18n/language';
+import { notificationStrings } from '../../i18n/notifications';
+import { useStrings } from '../../i18n/strings';
+import { SPACE, type Tone } from '../../theme/tokens';
+
+type Look = [icon: IconName, tone: Tone];
+
+const GENERAL: Look = ['bullhorn-outline', 'primary'];
+
+const LOOKS: Record<NoticeKind, Look> = {
+  cutAnnounced: ['calendar-clock-outline', 'warning'],
+  cutMoved: ['calendar-refresh-outline', 'warning'],
+  cutCancelled: ['calendar-remove-outline', 'good'],
+  cutLeft: ['calendar-remove-outline', 'good'],
+  faultPublished: ['flash-alert-outline', 'danger'],
+  faultConfirmed: ['flash-alert-outline', 'danger'],
+  faultWithdrawn: ['information-outline', 'primary'],
+  faultLeft: ['information-outline', 'primary'],
+  estimate: ['clock-outline', 'warning'],
+  // Not green: another interruption may continue.
+  restored: ['wrench-check-outline', 'primary'],
+  overdue: ['file-alert-outline', 'danger'],
+  newBill: ['file-document-outline', 'primary'],
+  general: GENERAL,
+  holderChanged: ['account-switch-outline', 'warning'],
+};
+
+/** The group's heading already names the service. */
+function headline({ title, serviceName }: Notification): string {
+  const suffix = ` · ${serviceName}`;
+  return title.endsWith(suffix) ? title.slice(0, -suffix.length) : title;
+}
+
+interface Props {
+  notice: Notification;
+  superseded: boolean;
+}
+
+export function NoticeCard({ notice, superseded }: Props): ReactNode {
+  const t = useStrings(notificationStrings);
+  const service = useService(notice.serviceNumber);
+  const { id, kind, read, body, sentAt, target } = notice;
+  // A newer server may send a kind that this release does not know.
+  const [icon, tone] = LOOKS[kind] ?? GENERAL;
+  const time = formatMoment(
+    Date.parse(sentAt),
+    useNow(),
+    service?.timeZone ?? DEFAULT_TIME_ZONE,
+    useLanguage(),
+  );
+  const opens = Boolean(target && service);
+  const open = (): void => {
+    if (!read) markRead(id);
+    openTarget(notice);
+  };
+
+  const content = (
+    <Column gap="s">
+      <Inline>
+        <IconCircle
+          name={icon}
+          size={40}
+          tone={superseded ? 'secondary' : tone}
+        />
+        <Column grow gap="none">
+          <Text variant={read ? 'body' : 'strong'}>{headline(notice)}</Text>
+          <Text variant="caption" colour="secondary">
+            {superseded ? `${time} · ${t('superseded')}` : time}
+          </Text>
+        </Column>
+        {opens && <Icon name="chevron-right" colour="secondary" />}
+      </Inline>
+      <Text
+        variant="small"
+        colour={superseded ? 'secondary' : 'text'}
+        selectable={!opens}
+      >
+        {body}
+      </Text>
+    </Column>
+  );
+  return (
+    <ListCard testID="notice">
+      {opens ? <Touchable onPress={open}>{content}</Touchable> : content}
+      {!read && (
+        <Inline spread style={styles.foot}>
+          <Pill label={t('isUnread')} tone="primary" />
+          <Button
+            variant="plain"
+            label={t('markRead')}
+            onPress={() => markRead(id)}
+          />
+        </Inline>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button's target reaches into the card's padding.
+  foot: { marginTop: -SPACE.s, marginBottom: -SPACE.m, marginRight: -SPACE.s },
+});

@@ -1,0 +1,150 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { markAllRead } from '../../api/inbox/actions';
+import { countUnread, useInbox } from '../../api/inbox/state';
+import { loadOlder, syncInbox } from '../../api/inbox/sync';
+import { Button } from '../../components/Button';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Column, Inline } from '../../components/layout';
+import { showToast } from '../../components/overlays';
+import { Page, PageTitle, useRefreshControl } from '../../components/Page';
+import { Pill } from '../../components/Pill';
+import { EmptyState, FailedState, LoadingState } from '../../components/states';
+import { Text } from '../../components/Text';
+import { errorMessage } from '../../i18n/errors';
+import { notificationStrings } from '../../i18n/notifications';
+import { useStrings } from '../../i18n/strings';
+import { SPACE } from '../../theme/tokens';
+import { NoticeCard } from './NoticeCard';
+import { PermissionBanner } from './PermissionBanner';
+import { toRows, type Row } from './rows';
+
+function Head(): ReactNode {
+  const t = useStrings(notificationStrings);
+  const inbox = useInbox();
+  return (
+    <Column>
+      <PageTitle title={t('title')} />
+      <LastUpdated
+        query={{
+          dataUpdatedAt: inbox.syncedAt,
+          isError: inbox.error !== undefined,
+          isFetching: inbox.syncing,
+          refetch: syncInbox,
+        }}
+      />
+      <PermissionBanner />
+      {countUnread(inbox) > 0 && (
+        <Button
+          variant="tinted"
+          icon="check-all"
+          label={t('markAllRead')}
+          onPress={markAllRead}
+        />
+      )}
+    </Column>
+  );
+}
+
+function Foot(): ReactNode {
+  const t = useStrings(notificationStrings);
+  const { items, syncedAt, syncing, error, hasOlder } = useInbox();
+  if (!syncedAt)
+    return error ? (
+      <FailedState error={error} onRetry={syncInbox} />
+    ) : (
+      <LoadingState />
+    );
+  if (items.length === 0)
+    return (
+      <EmptyState
+        icon="bell-outline"
+        title={t('emptyTitle')}
+        message={t('empty')}
+      />
+    );
+  if (!hasOlder) return null;
+  const load = async (): Promise<void> => {
+    await loadOlder();
+    const failure = useInbox.getState().error;
+    if (failure) showToast(errorMessage(failure), 'warning');
+  };
+  return (
+    <Button
+      variant="outlined"
+      label={t('loadOlder')}
+      busy={syncing}
+      onPress={load}
+      style={styles.older}
+    />
+  );
+}
+
+export default function Notifications(): ReactNode {
+  const t = useStrings(notificationStrings);
+  const items = useInbox(inbox => inbox.items);
+  const unread = useInbox(inbox => inbox.unread);
+  const [expanded, setExpanded] = useState<string[]>([]);
+  const rows = useMemo(
+    () => toRows({ items, unread }, expanded),
+    [items, unread, expanded],
+  );
+  const refreshControl = useRefreshControl(syncInbox);
+  useFocusEffect(
+    useCallback(() => {
+      syncInbox();
+    }, []),
+  );
+
+  function draw(row: Row): ReactNode {
+    switch (row.type) {
+      case 'service':
+        return (
+          <Inline spread style={styles.service}>
+            <Text variant="heading" level={2}>
+              {row.name}
+            </Text>
+            {row.unread > 0 && (
+              <Pill label={t('unread', { count: row.unread })} tone="primary" />
+            )}
+          </Inline>
+        );
+      case 'notice':
+        return <NoticeCard notice={row.notice} superseded={row.superseded} />;
+      case 'more':
+        return (
+          <Button
+            variant="plain"
+            label={t('showMore', { count: row.count })}
+            onPress={() => setExpanded([...expanded, row.serviceNumber])}
+          />
+        );
+    }
+  }
+
+  return (
+    <Page scroll={false}>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        renderItem={({ item }) => <View style={styles.row}>{draw(item)}</View>}
+        tabIndex={0}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={Head}
+        ListFooterComponent={Foot}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.xl },
+  row: { paddingTop: SPACE.m },
+  service: { paddingTop: SPACE.s },
+  older: { marginTop: SPACE.xl },
+});
