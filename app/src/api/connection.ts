@@ -21,6 +21,8 @@ export function watchConnection(): void {
     ),
   );
   focusManager.setEventListener(setFocused => {
+    // iOS launches the whole app for a background wake.
+    if (AppState.currentState === 'background') setFocused(false);
     const subscription = AppState.addEventListener('change', state =>
       setFocused(state === 'active'),
     );
