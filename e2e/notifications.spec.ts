@@ -108,7 +108,7 @@ test.describe('with no permission yet', () => {
     const number = await world.addService();
     const ana = await world.signIn();
     await phone.signIn(ana, '/add-service');
-    await phone.field('Número de cliente').fill(number);
+    await phone.field('Número de servicio').fill(number);
     await phone.field('RUT').fill(HOLDER);
     await expect(phone.text('¿Te avisamos')).toBeHidden();
     await phone.button('Agregar servicio').click();
@@ -118,7 +118,7 @@ test.describe('with no permission yet', () => {
     await phone.button('Notificaciones').click();
     await expect(phone.text('Sin avisos por ahora')).toBeVisible();
     await phone.button('Abrir ajustes').click();
-    await expect(phone.text(/navegador/)).toBeVisible();
+    await expect(phone.text('Cambia el permiso')).toBeVisible();
     await publishCut(world, [number]);
     await publishFault(world, [number]);
     await expect(phone.text('2 sin leer')).toBeVisible();
@@ -151,8 +151,7 @@ test('an overdue notice opens its bill, and a type that is switched off only fil
   await world.setClock(NOON);
   const number = await world.addService();
   await world.load('bills', [
-    aBill(number, {
-      period: '2027-02',
+    aBill(number, '2027-01', {
       issueDate: '2027-02-15',
       dueDate: '2027-03-03',
       amountClp: 48_250,
