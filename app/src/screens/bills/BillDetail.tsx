@@ -16,6 +16,7 @@ import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { openScreen } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/routes';
+import { PeriodInterruptions } from '../supply/PeriodInterruptions';
 import { BillCheck } from './detail/BillCheck';
 import { LineItems } from './detail/LineItems';
 import { Readings } from './detail/Readings';
@@ -81,6 +82,11 @@ function Detail(open: OpenBill): ReactNode {
       <WhyItChanged bill={bill} />
       <LineItems key={bill.id} bill={bill} />
       <Readings bill={bill} />
+      <PeriodInterruptions
+        service={service}
+        periodStart={bill.periodStart}
+        periodEnd={bill.periodEnd}
+      />
       <BillCheck bill={bill} />
       <MenuRow
         icon="file-pdf-box"

@@ -1,25 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { create, type Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
-
-const { resolve } = createRequire(import.meta.url);
-
-export const FONT_FILES = {
-  regular: resolve(
-    '@expo-google-fonts/source-sans-3/400Regular/SourceSans3_400Regular.ttf',
-  ),
-  bold: resolve(
-    '@expo-google-fonts/source-sans-3/600SemiBold/SourceSans3_600SemiBold.ttf',
-  ),
-};
-
-// Parsing a typeface takes longer than drawing a bill, so every document shares one.
-const FONTS = {
-  regular: create(readFileSync(FONT_FILES.regular)) as Font,
-  bold: create(readFileSync(FONT_FILES.bold)) as Font,
-};
+import { drawable, FONTS } from './typeface';
 
 /** Letter paper, which Chile uses, in points. */
 export const PAGE = {
@@ -40,7 +21,6 @@ export const INK = {
 };
 
 const LINE_HEIGHT = 1.3;
-const MISSING_GLYPH = '□';
 
 export type Tag = PDFKit.PDFStructureElement;
 
@@ -58,14 +38,6 @@ export interface Block {
   style: TextStyle;
   lines: string[];
   height: number;
-}
-
-function drawable(text: string): string {
-  return text.replace(/[^ -~]/gu, character =>
-    FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0)!)
-      ? character
-      : MISSING_GLYPH,
-  );
 }
 
 /** A tagged document, filled from the top down. */
