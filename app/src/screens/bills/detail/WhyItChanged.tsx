@@ -137,7 +137,7 @@ const useStyles = themedStyles(colours => ({
     minWidth: 3,
     borderRadius: RADIUS.round,
   },
-  rise: { backgroundColor: colours.primary },
+  rise: { backgroundColor: colours.warning },
   fall: { backgroundColor: colours.good },
   zero: {
     position: 'absolute',
