@@ -4,18 +4,19 @@ import type { Context } from '../infra/context';
 import { presentSupply, supplyColumns, type SupplyRow } from '../supply/status';
 import { notLinked } from './access';
 
-type Row = Omit<LinkedService, 'supply'> & SupplyRow;
-
+// One JSON column costs the driver far less than seventeen plain ones.
 const LINKED_SERVICES = `
-  select l.id, l.user_id::text as "userId", service_number as "serviceNumber", l.alias, l.linked_at as "linkedAt",
-    s.address, s.commune, s.tariff, s.time_zone as "timeZone",
-    s.company, c.name as "companyName", c.colour as "companyColour", c.call_centre as "callCentre",
-    coalesce(b.balance_clp, 0) as "balanceClp", coalesce(b.credit_clp, 0) as "creditClp",
-    b.due_date as "dueDate", b.last_billed_clp as "lastBilledClp", ${supplyColumns('$2')}
+  select to_json(shown) as service, ${supplyColumns('$2')}
   from links l
   join services s using (service_number)
   join companies c on c.id = s.company
   left join balances b using (service_number)
+  cross join lateral (
+    select l.id, l.user_id::text as "userId", s.service_number as "serviceNumber", l.alias, l.linked_at as "linkedAt",
+      s.address, s.commune, s.tariff, s.time_zone as "timeZone",
+      s.company, c.name as "companyName", c.colour as "companyColour", c.call_centre as "callCentre",
+      coalesce(b.balance_clp, 0) as "balanceClp", coalesce(b.credit_clp, 0) as "creditClp",
+      b.due_date as "dueDate", b.last_billed_clp as "lastBilledClp") shown
   where l.user_id = $1
   order by l.linked_at desc, service_number`;
 
@@ -25,21 +26,15 @@ export async function listLinkedServices(
 ): Promise<LinkedService[]> {
   const now = context.now();
   const checkedAt = toIso(now);
-  const found = await context.prepared<Row>(
-    'linked-services',
-    LINKED_SERVICES,
-    [userId, checkedAt],
+  const found = await context.prepared<
+    SupplyRow & { service: Omit<LinkedService, 'supply'> }
+  >('linked-services', LINKED_SERVICES, [userId, checkedAt]);
+  return found.map(row =>
+    Object.assign(row.service, {
+      linkedAt: toIso(Date.parse(row.service.linkedAt)),
+      supply: presentSupply(row.service.serviceNumber, row, now, checkedAt),
+    }),
   );
-  return found.map(({ interruptions, openOutage, ...service }) => ({
-    ...service,
-    linkedAt: toIso(Date.parse(service.linkedAt)),
-    supply: presentSupply(
-      service.serviceNumber,
-      { interruptions, openOutage },
-      now,
-      checkedAt,
-    ),
-  }));
 }
 
 export async function getLinkedService(
