@@ -2,7 +2,7 @@ import type { Report } from '@electricity-bill/domain/reports/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from './cache';
 import { getAll } from './client';
-import { refreshServices, servicesQuery } from './services';
+import { changeCachedSupply, refreshServices } from './services';
 
 export const reportsQuery = queryOptions({
   queryKey: ['reports'],
@@ -32,17 +32,6 @@ export function cacheOpenOutage({
   createdAt,
 }: Report): void {
   if (type !== 'outage' || status === 'closed') return;
-  const { queryKey } = servicesQuery;
-  const openOutage = { ticket, status, createdAt };
-  queryClient.setQueryData(
-    queryKey,
-    services =>
-      services?.map(service =>
-        service.serviceNumber === serviceNumber
-          ? { ...service, supply: { ...service.supply, openOutage } }
-          : service,
-      ),
-    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
-  );
+  changeCachedSupply(serviceNumber, supply => ({ ...supply, openOutage: { ticket, status, createdAt } }));
   refreshServices();
 }
