@@ -32,6 +32,9 @@ export function cacheOpenOutage({
   createdAt,
 }: Report): void {
   if (type !== 'outage' || status === 'closed') return;
-  changeCachedSupply(serviceNumber, supply => ({ ...supply, openOutage: { ticket, status, createdAt } }));
+  changeCachedSupply(serviceNumber, supply => ({
+    ...supply,
+    openOutage: { ticket, status, createdAt },
+  }));
   refreshServices();
 }

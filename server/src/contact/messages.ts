@@ -10,7 +10,7 @@ import { toIso } from '@electricity-bill/domain/core/time';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../infra/context';
-import type { Db } from '../infra/database/sql';
+import { type Db, followIndexes } from '../infra/database/sql';
 import { nextPosition, readFeed } from '../infra/feed';
 import { requireOwnService } from '../services/access';
 import { services } from '../services/tables';
@@ -76,14 +76,20 @@ export function pollMessages(
   return readFeed(db, query, {
     position: messages.position,
     select: (range, limit) =>
-      db
-        .select({ ...getTableColumns(messages), sender: senderColumns })
-        .from(messages)
-        .innerJoin(services, eq(services.serviceNumber, messages.serviceNumber))
-        .leftJoin(users, eq(users.id, messages.userId))
-        .where(range)
-        .orderBy(desc(messages.position))
-        .limit(limit),
+      db.transaction(async tx => {
+        await followIndexes(tx);
+        return tx
+          .select({ ...getTableColumns(messages), sender: senderColumns })
+          .from(messages)
+          .innerJoin(
+            services,
+            eq(services.serviceNumber, messages.serviceNumber),
+          )
+          .leftJoin(users, eq(users.id, messages.userId))
+          .where(range)
+          .orderBy(desc(messages.position))
+          .limit(limit);
+      }),
     present: row => ({ ...presentMessage(row), ...row.sender }),
   });
 }

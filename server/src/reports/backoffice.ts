@@ -9,7 +9,7 @@ import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { senderColumns } from '../contact/sender';
 import type { Context } from '../infra/context';
-import type { Db } from '../infra/database/sql';
+import { type Db, followIndexes } from '../infra/database/sql';
 import { readFeed } from '../infra/feed';
 import { services } from '../services/tables';
 import {
@@ -28,14 +28,20 @@ export function pollReports(
   return readFeed(db, query, {
     position: reports.position,
     select: (range, limit) =>
-      db
-        .select({ ...getTableColumns(reports), sender: senderColumns })
-        .from(reports)
-        .innerJoin(services, eq(services.serviceNumber, reports.serviceNumber))
-        .leftJoin(users, eq(users.id, reports.userId))
-        .where(range)
-        .orderBy(desc(reports.position))
-        .limit(limit),
+      db.transaction(async tx => {
+        await followIndexes(tx);
+        return tx
+          .select({ ...getTableColumns(reports), sender: senderColumns })
+          .from(reports)
+          .innerJoin(
+            services,
+            eq(services.serviceNumber, reports.serviceNumber),
+          )
+          .leftJoin(users, eq(users.id, reports.userId))
+          .where(range)
+          .orderBy(desc(reports.position))
+          .limit(limit);
+      }),
     present: row => ({
       ...presentReport(row),
       ...row.sender,

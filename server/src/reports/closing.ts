@@ -4,7 +4,7 @@ import { toIso } from '@electricity-bill/domain/core/time';
 import type { Report } from '@electricity-bill/domain/reports/schemas';
 import { inArray, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
-import { type Db, lock, rows } from '../infra/database/sql';
+import { type Db, followIndexes, lock, rows } from '../infra/database/sql';
 import type { Duty } from '../infra/duties';
 import { nextPosition } from '../infra/feed';
 import { lastRestorationOf } from '../supply/membership';
@@ -43,14 +43,15 @@ export async function wasRestoredSince(
 
 /** Looks at up to `limit` open outages, by service number. Gives the last number if more may follow. */
 async function closeBatch(
-  db: Db,
+  tx: Db,
   now: number,
   among: SQL,
   limit: number,
 ): Promise<string | undefined> {
+  await followIndexes(tx);
   // Rows are locked in one order, so that instances which sweep at once cannot deadlock.
   const [batch] = await rows<{ last: string; size: number }>(
-    db,
+    tx,
     sql`
       with batch as materialized (
         select id, service_number, opened_at, ${toIso(now)}::timestamptz as now from reports
@@ -77,11 +78,8 @@ export async function closeIfRestored(
   { serviceNumber, openedAt }: ReportRow,
 ): Promise<boolean> {
   if (!(await wasRestoredSince(context, serviceNumber, openedAt))) return false;
-  await closeBatch(
-    context.db,
-    context.now(),
-    sql`service_number = ${serviceNumber}`,
-    1,
+  await context.db.transaction(tx =>
+    closeBatch(tx, context.now(), sql`service_number = ${serviceNumber}`, 1),
   );
   return true;
 }
@@ -101,11 +99,9 @@ export async function presentCurrent(
 async function sweep(context: Context): Promise<void> {
   let after: string | undefined = '';
   while (after !== undefined && !context.stopping.aborted) {
-    after = await closeBatch(
-      context.db,
-      context.now(),
-      sql`service_number > ${after}`,
-      BATCH,
+    const rest: SQL = sql`service_number > ${after}`;
+    after = await context.db.transaction(tx =>
+      closeBatch(tx, context.now(), rest, BATCH),
     );
   }
 }

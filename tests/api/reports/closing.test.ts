@@ -97,6 +97,31 @@ test('a partial restoration closes only its part, and a withdrawn fault closes n
   expect(await statuses(...reports)).toEqual(['closed', 'sent']);
 });
 
+test('withdrawing the fault that kept a restored service waiting closes its outage', async () => {
+  const { service, report } = await inTheDark();
+  await fault('F2', { services: [service] });
+  const outage = await report();
+  await restore('F1');
+  await world.office.post('/interruptions/F2/cancellation');
+  expect(await statuses(outage)).toEqual(['closed']);
+});
+
+test('before the background pass comes, a customer finds the outage closed and can open another', async () => {
+  const { service, ana, report } = await inTheDark();
+  const outage = await report();
+  await restore('F1');
+  await world.settle();
+  const notReachedYet = () =>
+    world.context.db.execute(
+      sql`update reports set status = 'sent' where id = ${outage.id}`,
+    );
+
+  await notReachedYet();
+  expect(await ana.all('/reports')).toMatchObject([{ status: 'closed' }]);
+  await notReachedYet();
+  expect(await ana.outcome('POST', '/reports', newReport(service))).toBe('200');
+});
+
 test('a report that the back office reopens is not closed again by the same restoration', async () => {
   const { report } = await inTheDark();
   const outage = await report();
