@@ -5,6 +5,7 @@ import {
 } from '@electricity-bill/domain/billing/pdf';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { PdfDownload, PdfRequest } from '../api/billPdfs';
+import { makeFolder, remove } from './folders';
 
 const { fs } = ReactNativeBlobUtil;
 
@@ -13,14 +14,6 @@ const STORED = `${fs.dirs.DocumentDir}/bill-pdfs`;
 const SCRATCH = `${fs.dirs.CacheDir}/bill-pdfs`;
 
 let downloads = 0;
-
-async function makeFolder(path: string): Promise<void> {
-  if (!(await fs.isDir(path))) await fs.mkdir(path);
-}
-
-async function remove(path: string): Promise<void> {
-  if (await fs.exists(path)) await fs.unlink(path);
-}
 
 async function readBytes(
   path: string,
