@@ -1,4 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@electricity-bill/domain/core/time';
+import { forgetAudiences } from '@electricity-bill/server/supply/fanOut';
+import { audience, cohorts } from '@electricity-bill/server/supply/tables';
 import { beforeEach, expect, test } from 'vitest';
 import { type Customer, HOLDER } from '../../support/driver';
 import { pastFault, publishCut, publishFault } from '../../support/supply';
@@ -197,4 +199,47 @@ test('a general notice goes once, to an area or to everyone', async () => {
     ['general'],
     ['general'],
   ]);
+});
+
+test.each([
+  [
+    '2027-04-04T02:00:00Z',
+    '2027-04-04T05:00:00Z',
+    /23:00.*01:00/,
+    /23:00.*02:00/,
+  ],
+  [
+    '2027-09-05T03:00:00Z',
+    '2027-09-05T06:00:00Z',
+    /23:00.*03:00/,
+    /00:00.*03:00/,
+  ],
+])(
+  "a cut across Santiago's clock change at %s is told on each service's clock",
+  async (startsAt, endsAt, inSantiago, inAysen) => {
+    await world.setClock(Date.parse(startsAt) - 49 * HOUR);
+    const aysen = await world.addService({ timeZone: 'America/Coyhaique' });
+    const reader = await world.signIn([home, aysen]);
+    await publishCut(world, [home, aysen], { startsAt, endsAt });
+    const bodies = Object.fromEntries(
+      (await fresh(reader)).map(item => [item.serviceNumber, item.body]),
+    );
+    expect(bodies).toEqual({
+      [home]: expect.stringMatching(inSantiago),
+      [aysen]: expect.stringMatching(inAysen),
+    });
+  },
+);
+
+test('a cut that nobody closed is forgotten in time, and a running fault never', async () => {
+  await publishCut(world, [home]);
+  const fault = await publishFault(world, [home]);
+  await fresh();
+  await world.advanceClock(40 * DAY);
+  await forgetAudiences.run(world.context);
+  const { db } = world.context;
+  expect([await db.$count(audience), await db.$count(cohorts)]).toEqual([1, 1]);
+  await fault.restore();
+  expect(await types()).toEqual(['supplyStatus']);
+  expect(await db.$count(audience)).toBe(0);
 });
