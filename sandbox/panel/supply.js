@@ -140,7 +140,15 @@ function draw(services) {
     });
     return 'Sent to everyone.';
   });
-  return [chosen, faultButtons(chosen), cutButtons(chosen), row(notice)];
+  return [
+    chosen,
+    element('p', {}, 'A fault'),
+    faultButtons(chosen),
+    element('p', {}, 'A scheduled cut'),
+    cutButtons(chosen),
+    element('p', {}, 'To everyone'),
+    row(notice),
+  ];
 }
 
 export function supplySection() {
