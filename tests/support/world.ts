@@ -42,17 +42,20 @@ export class World extends Driver {
     return this.sandbox.server.context;
   }
 
+  async tableNames() {
+    const tables = await rows<{ name: string }>(
+      this.context.db,
+      sql`select tablename as name from pg_tables where schemaname = 'public'`,
+    );
+    return tables.map(({ name }) => name);
+  }
+
   /** Back to an empty sandbox at the real time. Ids and positions go on counting. */
   async reset() {
     const { db, worker } = this.context;
     await worker.idle();
-    const tables = await rows<{ name: string }>(
-      db,
-      sql`select tablename as name from pg_tables where schemaname = 'public'`,
-    );
-    await db.execute(
-      sql.raw(`truncate ${tables.map(({ name }) => `"${name}"`).join(', ')}`),
-    );
+    const tables = (await this.tableNames()).map(name => sql.identifier(name));
+    await db.execute(sql`truncate ${sql.join(tables, sql`, `)}`);
     this.sandbox.clock.set(Date.now());
     this.sandbox.mailBox.down = false;
     this.sandbox.mailBox.empty();

@@ -35,6 +35,11 @@ export const userChanges = z.object({
 });
 export type UserChanges = z.infer<typeof userChanges>;
 
+export const emailRequest = z.object({ email });
+
+export const emailChange = z.object({ email, code });
+export type EmailChange = z.infer<typeof emailChange>;
+
 export const changedContact = z.object({
   userId: z.string(),
   email: z.string(),

@@ -1,9 +1,10 @@
 import type { Area } from '../infra/area';
 import { sendAccountMail } from './outbox';
-import { customerRoutes, publicRoutes } from './routes';
+import { backofficeRoutes, customerRoutes, publicRoutes } from './routes';
 
 export const accounts: Area = {
   publicRoutes,
   customerRoutes,
+  backofficeRoutes,
   duties: [sendAccountMail],
 };

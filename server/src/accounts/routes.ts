@@ -1,14 +1,21 @@
 import {
+  changedContact,
   codeAnswer,
   codeRequest,
+  emailChange,
+  emailRequest,
   signedIn,
   user,
   userChanges,
 } from '@electricity-bill/domain/accounts/schemas';
+import { feedOf, feedQuery } from '@electricity-bill/domain/core/lists';
 import { MINUTE } from '@electricity-bill/domain/core/time';
 import rateLimit from '@fastify/rate-limit';
 import { eq } from 'drizzle-orm';
 import type { Routes } from '../infra/area';
+import { changeEmail, requestEmailCode } from './changeEmail';
+import { listChangedContacts } from './contacts';
+import { deleteAccount } from './deleteAccount';
 import { endSessions } from './sessions';
 import { requestSignInCode, signIn } from './signIn';
 import { sessions } from './tables';
@@ -74,5 +81,49 @@ export const customerRoutes: Routes = (api, context) => {
       },
     },
     request => changeUser(context, request.session.userId, request.body),
+  );
+
+  api.delete(
+    '/me',
+    { schema: { summary: 'Delete the account' } },
+    async (request, reply) => {
+      await deleteAccount(context, request.session.userId);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/me/email/codes',
+    { schema: { summary: 'Mail a code to a new address', body: emailRequest } },
+    async ({ session, body }, reply) => {
+      await requestEmailCode(context, session.userId, body.email);
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/me/email',
+    {
+      schema: {
+        summary: 'Change the email, with its code',
+        body: emailChange,
+        response: { 200: user },
+      },
+    },
+    ({ session, body }) => changeEmail(context, session.userId, body),
+  );
+};
+
+export const backofficeRoutes: Routes = (api, context) => {
+  api.get(
+    '/contacts',
+    {
+      schema: {
+        summary: 'List changed phones and emails',
+        querystring: feedQuery,
+        response: { 200: feedOf(changedContact) },
+      },
+    },
+    request => listChangedContacts(context.db, request.query),
   );
 };

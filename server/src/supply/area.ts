@@ -1,6 +1,7 @@
 import type { Area } from '../infra/area';
 import { followMoves, tellNewLink } from './arrivals';
 import { fanOut, forgetAudiences } from './fanOut';
+import { forgetUser } from './forgetUser';
 import { backofficeRoutes, customerRoutes } from './routes';
 import { TASKS_QUEUED } from './tasks';
 
@@ -12,5 +13,9 @@ export const supply: Area = {
     await backofficeRoutes(api, context);
   },
   duties: [fanOut, forgetAudiences],
-  reactions: { serviceLinked: tellNewLink, servicesMoved: followMoves },
+  reactions: {
+    serviceLinked: tellNewLink,
+    servicesMoved: followMoves,
+    accountDeleted: forgetUser,
+  },
 };

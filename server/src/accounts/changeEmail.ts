@@ -1,0 +1,70 @@
+import type {
+  EmailChange,
+  User,
+} from '@electricity-bill/domain/accounts/schemas';
+import { Refusal } from '@electricity-bill/domain/core/errors';
+import { DAY } from '@electricity-bill/domain/core/time';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../infra/context';
+import { nextPosition } from '../infra/feed';
+import { sendCode, withCode } from './codes';
+import { emailChangedLetter, newEmailLetter } from './letters';
+import { queueLetter, sendAccountMail } from './outbox';
+import { users } from './tables';
+import { getUser } from './users';
+
+const WARNING_LIFETIME = 7 * DAY;
+const UNIQUE_VIOLATION = '23505';
+
+export const emailChangePurpose = (userId: number): string =>
+  `change-email:${userId}`;
+
+/** Only whoever holds the code learns that an address is taken, so nobody can probe for accounts. */
+export async function requestEmailCode(
+  context: Context,
+  userId: number,
+  email: string,
+): Promise<void> {
+  const { language } = await getUser(context.db, userId);
+  await sendCode(
+    context,
+    { email, purpose: emailChangePurpose(userId) },
+    newEmailLetter[language],
+  );
+}
+
+export async function changeEmail(
+  context: Context,
+  userId: number,
+  { email, code }: EmailChange,
+): Promise<User> {
+  const now = context.now();
+  const user = await withCode(
+    context,
+    { email, purpose: emailChangePurpose(userId) },
+    code,
+    async tx => {
+      const before = await getUser(tx, userId);
+      if (before.email === email) return before;
+      await tx
+        .update(users)
+        .set({ email, contactChangedAt: now, position: nextPosition })
+        .where(eq(users.id, userId))
+        .catch((error: { cause?: { code?: string } }) => {
+          if (error.cause?.code !== UNIQUE_VIOLATION) throw error;
+          throw new Refusal(
+            'EMAIL_TAKEN',
+            'That email belongs to another account.',
+          );
+        });
+      const warning = {
+        to: before.email,
+        ...emailChangedLetter[before.language](email),
+      };
+      await queueLetter(context, tx, warning, now + WARNING_LIFETIME);
+      return { ...before, email };
+    },
+  );
+  context.worker.wake(sendAccountMail);
+  return user;
+}
