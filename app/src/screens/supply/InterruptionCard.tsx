@@ -4,7 +4,7 @@ import type {
   Interruption,
   TimelineEntry,
 } from '@electricity-bill/domain/supply/schemas';
-import { phaseOf } from '@electricity-bill/domain/supply/status';
+import { phaseOf, stands } from '@electricity-bill/domain/supply/status';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/Card';
@@ -50,6 +50,8 @@ export function InterruptionCard({
           label={t(isFault ? 'repaired' : 'finished')}
         />
       );
+    if (interruption.stage === 'possible')
+      return <Pill tone="warning" label={t('unconfirmed')} />;
     if (phase !== 'cutToCome')
       return <Pill tone="danger" label={t('underWay')} />;
     const length = formatDuration(Date.parse(startsAt) - words.now);
@@ -64,7 +66,7 @@ export function InterruptionCard({
 
   return (
     <SectionCard title={t(kind)} aside={standing()} testID="interruption">
-      {phase && phase !== 'restored' && (urgent || moved) && (
+      {stands(interruption, words.now) && (urgent || moved) && (
         <Inline wrap gap="s">
           {urgent && (
             <Pill tone="danger" icon="alert-outline" label={t('urgent')} />
@@ -79,7 +81,9 @@ export function InterruptionCard({
         </Inline>
       )}
       {isFault && phase && <Progress interruption={interruption} />}
-      {message ? <Text>{message}</Text> : null}
+      {message && stands(interruption, words.now) ? (
+        <Text>{message}</Text>
+      ) : null}
       <Facts interruption={interruption} words={words} />
       {phase === 'cutToCome' && (
         <Button
