@@ -108,13 +108,19 @@ test('a phone changes hands', async ({ page, world, phone }) => {
   });
 
   await test.step('the next user sees nothing of the first, even with no answer to show', async () => {
-    await page.route('**/v1/services?*', route => route.abort());
+    await page.route('**/v1/**', route =>
+      route.request().url().includes('/auth/')
+        ? route.continue()
+        : route.abort(),
+    );
     await signInByHand(phone, world, beto.email);
     await expect(phone.text('No pudimos cargar')).toBeVisible();
     await expect(page.locator('body')).not.toContainText(/Ana|\$/);
-    await page.unrouteAll();
+    // The rest stays down, since an event stream that connected would refresh Home before the tap.
+    await page.route('**/v1/services?*', route => route.continue());
     await phone.button('Reintentar').click();
     await expect(phone.button('Pagar $5.045')).toBeVisible();
+    await page.unrouteAll();
   });
 
   await test.step('signing out offline clears the phone at once, and ends the token later', async () => {

@@ -6,7 +6,12 @@ import { loadAreas } from './areas';
 import { queryClient } from './cache';
 import { api, bearer } from './client';
 import { isTemporary } from './errors';
-import { beginSession, currentSession, endSession } from './session';
+import {
+  beginSession,
+  currentSession,
+  endSession,
+  type Session,
+} from './session';
 import { userStorage } from './storage';
 
 /** A token that was signed out with no network, kept until the server has been told. */
@@ -36,12 +41,16 @@ export async function signIn(email: string, code: string): Promise<void> {
 export async function signOut(): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  const areas = await loadAreas();
   await saveSecret(TOKEN_TO_REVOKE, session.token);
+  await forgetUser(session);
+  await revokeEndedToken();
+}
+
+export async function forgetUser(session: Session): Promise<void> {
+  const areas = await loadAreas();
   await endSession({ expired: false });
   await Promise.allSettled(areas.map(async area => area.onSignOut?.(session)));
   await userStorage(session.userId).clear();
-  await revokeEndedToken();
 }
 
 /** Call it only while signed out, so that its 401 cannot end a newer session. */

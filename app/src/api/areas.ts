@@ -24,6 +24,7 @@ const AREAS: (() => Promise<{ default: Area }>)[] = [
   () => import('./queue/queueArea'),
   () => import('./supplyArea'),
   () => import('./billsArea'),
+  () => import('./officesArea'),
   () => import('./statementArea'),
 ];
 

@@ -1,4 +1,5 @@
 import type {
+  LinkChanges,
   LinkedService,
   LinkRequest,
 } from '@electricity-bill/domain/services/schemas';
@@ -6,6 +7,7 @@ import type { SupplyStatus } from '@electricity-bill/domain/supply/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from './cache';
 import { api, getAll } from './client';
+import { failureCode } from './errors';
 import { selectService } from './selection';
 
 export const servicesQuery = queryOptions({
@@ -57,4 +59,35 @@ export async function linkService(request: LinkRequest): Promise<void> {
     ...services.filter(other => other.serviceNumber !== linked.serviceNumber),
   ]);
   selectService(linked.serviceNumber);
+}
+
+async function replaceInCache(
+  serviceNumber: string,
+  replacement: LinkedService[],
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: servicesQuery.queryKey });
+  queryClient.setQueryData(servicesQuery.queryKey, services =>
+    services?.flatMap(service =>
+      service.serviceNumber === serviceNumber ? replacement : service,
+    ),
+  );
+}
+
+export async function renameService(
+  serviceNumber: string,
+  changes: LinkChanges,
+): Promise<void> {
+  const renamed = await api.patch<LinkedService>(
+    `/services/${serviceNumber}`,
+    changes,
+  );
+  await replaceInCache(serviceNumber, [renamed]);
+}
+
+export async function removeService(serviceNumber: string): Promise<void> {
+  await api.delete(`/services/${serviceNumber}`).catch(error => {
+    // An earlier try whose reply was lost has removed it already.
+    if (failureCode(error) !== 'NOT_FOUND') throw error;
+  });
+  await replaceInCache(serviceNumber, []);
 }

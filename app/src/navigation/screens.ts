@@ -35,13 +35,14 @@ export const TAB_SCREENS: Screens<keyof TabParams> = {
 
   Report: screen('report', () => import('../screens/reports/Report')),
 
-  // Offices
+  Offices: screen('offices', () => import('../screens/offices/Offices')),
 
   More: screen('more', () => import('../screens/more/More')),
 };
 
 export const STACK_SCREENS: Screens<keyof StackParams> = {
   // Account
+  Profile: screen('profile', () => import('../screens/profile/Profile')),
   AddService: screen(
     'add-service',
     () => import('../screens/services/AddService'),

@@ -1,8 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { requestCode, signIn } from '../../api/account';
+import { queryClient } from '../../api/cache';
+import { servicesQuery } from '../../api/services';
 import { useSession } from '../../api/session';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { SectionCard } from '../../components/Card';
+import { EmailProof } from '../../components/EmailProof';
 import { Mark } from '../../components/Header';
 import { Column, Inline } from '../../components/layout';
 import { Page } from '../../components/Page';
@@ -15,10 +20,19 @@ import { codeMessage } from '../../i18n/errors';
 import { useLanguage } from '../../i18n/language';
 import { moreStrings } from '../../i18n/more';
 import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
 import { ThemeSheet } from '../more/settingSheets';
 import { CallCentreButton } from './CallCentreButton';
-import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
+
+async function signInAndOfferService(
+  email: string,
+  code: string,
+): Promise<void> {
+  await signIn(email, code);
+  await queryClient.prefetchQuery(servicesQuery);
+  if (queryClient.getQueryData(servicesQuery.queryKey)?.length === 0)
+    openScreen('AddService');
+}
 
 /** What must work before signing in: calling for help, and reading the screen at all. */
 function Extras(): ReactNode {
@@ -50,10 +64,6 @@ export default function SignIn(): ReactNode {
   const common = useStrings(commonStrings);
   const online = useOnline();
   const expired = useSession(state => state.expired);
-  const [{ email, codeSent }, setStep] = useState({
-    email: '',
-    codeSent: false,
-  });
   return (
     <Page header={false}>
       <Column gap="xl" style={styles.middle}>
@@ -67,20 +77,16 @@ export default function SignIn(): ReactNode {
           </Text>
         </Column>
         {!online && <Banner tone="warning" message={t('offline')} />}
-        {expired && online && !codeSent && (
-          <Banner message={codeMessage('UNAUTHORIZED')} />
-        )}
-        {codeSent ? (
-          <CodeStep
-            email={email}
-            onChangeEmail={() => setStep({ email, codeSent: false })}
+        {expired && online && <Banner message={codeMessage('UNAUTHORIZED')} />}
+        <SectionCard title={t('signIn')}>
+          <EmailProof
+            label={t('email')}
+            hint={t('signInHelp')}
+            confirmLabel={t('signIn')}
+            requestCode={requestCode}
+            confirm={signInAndOfferService}
           />
-        ) : (
-          <EmailStep
-            email={email}
-            onSent={to => setStep({ email: to, codeSent: true })}
-          />
-        )}
+        </SectionCard>
         <Extras />
       </Column>
     </Page>

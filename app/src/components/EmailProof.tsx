@@ -1,0 +1,143 @@
+import { CODE_LIFETIME } from '@electricity-bill/domain/accounts/limits';
+import {
+  codeAnswer,
+  codeRequest,
+} from '@electricity-bill/domain/accounts/schemas';
+import { MINUTE } from '@electricity-bill/domain/core/time';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { showRefusal, useSchemaForm } from '../hooks/useSchemaForm';
+import { accountStrings } from '../i18n/account';
+import { useStrings } from '../i18n/strings';
+import { Button } from './Button';
+import { Field } from './Field';
+import { Inline } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  hint: string;
+  confirmLabel: string;
+  requestCode: (email: string) => Promise<void>;
+  confirm: (email: string, code: string) => Promise<void>;
+}
+
+interface StepProps extends Props {
+  email: string;
+  onOtherStep: (email: string) => void;
+}
+
+function EmailStep({
+  email,
+  label,
+  hint,
+  requestCode,
+  onOtherStep,
+}: StepProps): ReactNode {
+  const t = useStrings(accountStrings);
+  const { control, handleSubmit, setError, formState } = useSchemaForm(
+    codeRequest,
+    { email },
+  );
+  const submit = handleSubmit(values =>
+    requestCode(values.email).then(
+      () => onOtherStep(values.email),
+      showRefusal(setError, 'email'),
+    ),
+  );
+  return (
+    <>
+      <Field
+        control={control}
+        name="email"
+        keypad="email"
+        label={label}
+        placeholder={t('emailExample')}
+        hint={hint}
+        invalidMessage={t('emailInvalid')}
+        enterKeyHint="send"
+        onSubmitEditing={() => formState.isSubmitting || submit()}
+      />
+      <Button
+        label={t('sendCode')}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+function CodeStep({
+  email,
+  confirmLabel,
+  requestCode,
+  confirm,
+  onOtherStep,
+}: StepProps): ReactNode {
+  const t = useStrings(accountStrings);
+  const { control, handleSubmit, setError, reset, formState } = useSchemaForm(
+    codeAnswer,
+    { email, code: '' },
+  );
+  const showError = showRefusal(setError, 'code');
+  const submit = handleSubmit(({ code }) =>
+    confirm(email, code).catch(showError),
+  );
+  const resend = useMutation({
+    mutationFn: () => requestCode(email),
+    onSuccess: () => reset(),
+    onError: showError,
+  });
+  return (
+    <>
+      <Text variant="small" colour="secondary">
+        {t('codeSent', { email, minutes: CODE_LIFETIME / MINUTE })}
+      </Text>
+      <Field
+        control={control}
+        name="code"
+        keypad="code"
+        autoFocus
+        label={t('code')}
+        hint={resend.isSuccess ? t('resent') : undefined}
+        invalidMessage={t('codeInvalid')}
+        enterKeyHint="go"
+        onSubmitEditing={() => formState.isSubmitting || submit()}
+      />
+      <Button
+        label={confirmLabel}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+      <Inline spread gap="none">
+        <Button
+          variant="plain"
+          label={t('resend')}
+          busy={resend.isPending}
+          onPress={resend.mutate}
+        />
+        <Button
+          variant="plain"
+          label={t('changeEmail')}
+          onPress={() => onOtherStep(email)}
+        />
+      </Inline>
+    </>
+  );
+}
+
+/** Asks for an address, then for the code that was mailed to it. */
+export function EmailProof(props: Props): ReactNode {
+  const [{ email, codeSent }, setStep] = useState({
+    email: '',
+    codeSent: false,
+  });
+  const Step = codeSent ? CodeStep : EmailStep;
+  return (
+    <Step
+      {...props}
+      email={email}
+      onOtherStep={typed => setStep({ email: typed, codeSent: !codeSent })}
+    />
+  );
+}

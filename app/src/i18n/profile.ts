@@ -1,0 +1,58 @@
+import { defineStrings } from './strings';
+
+export const profileStrings = defineStrings('profile', {
+  es: {
+    title: 'Perfil',
+    details: 'Datos de contacto',
+    phone: 'Teléfono',
+    phoneHint: 'Para que la empresa pueda llamarte por un reporte.',
+    phoneInvalid: 'Escribe +56 y 9 dígitos, como +56 9 6123 4567.',
+    savePhone: 'Guardar teléfono',
+    phoneSaved: 'Teléfono guardado.',
+    newEmail: 'Nuevo correo',
+    newEmailHint: 'Le enviaremos un código para confirmarlo.',
+    confirm: 'Confirmar correo',
+    emailSaved: 'Correo actualizado.',
+    rename: 'Cambiar el nombre de {{service}}',
+    renameTitle: 'Cambiar nombre',
+    remove: 'Quitar {{service}}',
+    removeTitle: '¿Quitar {{service}}?',
+    removeMessage:
+      'Dejarás de ver sus boletas y de recibir sus avisos. El suministro y la deuda no cambian.',
+    removeConfirm: 'Quitar servicio',
+    removed: 'Servicio quitado.',
+    deleteAccount: 'Eliminar mi cuenta',
+    deleteTitle: '¿Eliminar tu cuenta?',
+    deleteMessage:
+      'Se borrarán tus datos, tus servicios agregados, tus notificaciones y lo que no hayas enviado. La empresa conserva boletas, pagos y reportes, y el suministro sigue igual. No se puede deshacer.',
+    deleteConfirm: 'Eliminar cuenta',
+    deleted: 'Tu cuenta fue eliminada.',
+  },
+  en: {
+    title: 'Profile',
+    details: 'Contact details',
+    phone: 'Phone',
+    phoneHint: 'So that the company can call you about a report.',
+    phoneInvalid: 'Enter +56 and 9 digits, like +56 9 6123 4567.',
+    savePhone: 'Save phone',
+    phoneSaved: 'Phone saved.',
+    newEmail: 'New email',
+    newEmailHint: 'We will send it a code to confirm it.',
+    confirm: 'Confirm email',
+    emailSaved: 'Email updated.',
+    rename: 'Rename {{service}}',
+    renameTitle: 'Rename',
+    remove: 'Remove {{service}}',
+    removeTitle: 'Remove {{service}}?',
+    removeMessage:
+      'You will no longer see its bills or get its notices. Its supply and its debt do not change.',
+    removeConfirm: 'Remove service',
+    removed: 'Service removed.',
+    deleteAccount: 'Delete my account',
+    deleteTitle: 'Delete your account?',
+    deleteMessage:
+      'Your details, linked services, notifications and anything unsent will be erased. The company keeps bills, payments and reports, and your supply goes on. This cannot be undone.',
+    deleteConfirm: 'Delete account',
+    deleted: 'Your account has been deleted.',
+  },
+});

@@ -1,0 +1,134 @@
+import { formatNumber } from '@electricity-bill/domain/core/numbers';
+import {
+  orderOffices,
+  type ListedOffice,
+  type Point,
+} from '@electricity-bill/domain/offices/order';
+import type { Office } from '@electricity-bill/domain/offices/schemas';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+import { locate } from '../../api/locate';
+import { officesQuery } from '../../api/offices';
+import { openPermissionSettings } from '../../components/actions';
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/Card';
+import { LastUpdated } from '../../components/LastUpdated';
+import { Column, Inline } from '../../components/layout';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Pill } from '../../components/Pill';
+import { EmptyState } from '../../components/states';
+import { Text } from '../../components/Text';
+import { commonStrings } from '../../i18n/common';
+import { officeStrings } from '../../i18n/offices';
+import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
+import { MapCard } from './MapCard';
+import { OfficeSheet } from './OfficeSheet';
+
+function OfficeRow({
+  office,
+  onPress,
+}: {
+  office: ListedOffice;
+  onPress: () => void;
+}): ReactNode {
+  const t = useStrings(officeStrings);
+  const { name, address, hours, distanceKm: km } = office;
+  return (
+    <ListCard onPress={onPress} testID="office">
+      <Inline spread>
+        <Text variant="strong">{name}</Text>
+        {km !== undefined && (
+          <Pill
+            tone="primary"
+            label={t('distance', { km: formatNumber(km, km < 10 ? 1 : 0) })}
+          />
+        )}
+      </Inline>
+      <Column gap="none">
+        <Text variant="small">{address}</Text>
+        <Text variant="small" colour="secondary">
+          {hours}
+        </Text>
+      </Column>
+    </ListCard>
+  );
+}
+
+function Directory({
+  offices,
+  from,
+}: {
+  offices: Office[];
+  from?: Point;
+}): ReactNode {
+  const [chosen, setChosen] = useState<Office>();
+  const listed = useMemo(() => orderOffices(offices, from), [offices, from]);
+  return (
+    <Column>
+      <MapCard offices={listed} from={from} onSelect={setChosen} />
+      {listed.map(office => (
+        <OfficeRow
+          key={office.id}
+          office={office}
+          onPress={() => setChosen(office)}
+        />
+      ))}
+      {chosen && (
+        <OfficeSheet office={chosen} onClose={() => setChosen(undefined)} />
+      )}
+    </Column>
+  );
+}
+
+export default function Offices(): ReactNode {
+  const t = useStrings(officeStrings);
+  const common = useStrings(commonStrings);
+  const offices = useQuery(officesQuery);
+  const { data: place, refetch: relocate } = useQuery({
+    queryKey: ['position'],
+    queryFn: locate,
+    meta: { stored: false },
+    // Android's permission dialog itself refocuses the app, so asking on focus would ask forever.
+    refetchOnWindowFocus: ({ state }) => state.data !== 'denied',
+    refetchOnReconnect: false,
+  });
+  const from = typeof place === 'object' ? place : undefined;
+  return (
+    <Page
+      title={common('Offices')}
+      subtitle={t(from ? 'nearest' : 'alphabetical')}
+      onRefresh={() => Promise.all([offices.refetch(), relocate()])}
+    >
+      <LastUpdated query={offices} />
+      <Loaded query={offices}>
+        {all =>
+          all.length > 0 ? (
+            <Directory offices={all} from={from} />
+          ) : (
+            <EmptyState
+              icon="map-marker-outline"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={{
+                label: t('contact'),
+                onPress: () => openScreen('Contact'),
+              }}
+            />
+          )
+        }
+      </Loaded>
+      {place === 'denied' && (
+        <Banner
+          icon="map-marker-off-outline"
+          message={t('allowLocation')}
+          action={{
+            label: common('openSettings'),
+            onPress: openPermissionSettings,
+          }}
+        />
+      )}
+    </Page>
+  );
+}

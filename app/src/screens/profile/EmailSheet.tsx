@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { changeEmail, requestEmailCode } from '../../api/profile';
+import { EmailProof } from '../../components/EmailProof';
+import { showToast } from '../../components/overlays';
+import { Sheet } from '../../components/Sheet';
+import { accountStrings } from '../../i18n/account';
+import { profileStrings } from '../../i18n/profile';
+import { useStrings } from '../../i18n/strings';
+
+export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useStrings(profileStrings);
+  const account = useStrings(accountStrings);
+  async function confirm(email: string, code: string): Promise<void> {
+    await changeEmail({ email, code });
+    onClose();
+    showToast(t('emailSaved'));
+  }
+  return (
+    <Sheet title={account('changeEmail')} onClose={onClose}>
+      <EmailProof
+        label={t('newEmail')}
+        hint={t('newEmailHint')}
+        confirmLabel={t('confirm')}
+        requestCode={requestEmailCode}
+        confirm={confirm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,124 @@
+import { MAX_ALIAS_LENGTH } from '@electricity-bill/domain/services/limits';
+import { serviceName } from '@electricity-bill/domain/services/name';
+import {
+  linkChanges,
+  type LinkedService,
+} from '@electricity-bill/domain/services/schemas';
+import { useState, type ReactNode } from 'react';
+import { removeService, renameService } from '../../api/services';
+import { Button } from '../../components/Button';
+import { SectionCard } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { IconButton } from '../../components/IconButton';
+import { Column, Inline } from '../../components/layout';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { showRefusal, useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { accountStrings } from '../../i18n/account';
+import { commonStrings } from '../../i18n/common';
+import { profileStrings } from '../../i18n/profile';
+import { useStrings } from '../../i18n/strings';
+import { openScreen } from '../../navigation/navigate';
+import { confirmAndRun } from './confirmAndRun';
+
+function RenameSheet({
+  service,
+  onClose,
+}: {
+  service: LinkedService;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(profileStrings);
+  const account = useStrings(accountStrings);
+  const common = useStrings(commonStrings);
+  const { control, handleSubmit, setError, formState } = useSchemaForm(
+    linkChanges,
+    { alias: service.alias ?? '' },
+  );
+  const save = handleSubmit(changes =>
+    renameService(service.serviceNumber, changes).then(
+      onClose,
+      showRefusal(setError, 'alias'),
+    ),
+  );
+  return (
+    <Sheet title={t('renameTitle')} onClose={onClose}>
+      <Field
+        control={control}
+        name="alias"
+        autoFocus
+        label={account('alias')}
+        placeholder={service.address}
+        countTo={MAX_ALIAS_LENGTH}
+        invalidMessage={account('aliasInvalid', { max: MAX_ALIAS_LENGTH })}
+        onSubmitEditing={() => formState.isSubmitting || save()}
+      />
+      <Button
+        label={common('save')}
+        busy={formState.isSubmitting}
+        onPress={save}
+      />
+    </Sheet>
+  );
+}
+
+function ServiceRow({ service }: { service: LinkedService }): ReactNode {
+  const t = useStrings(profileStrings);
+  const common = useStrings(commonStrings);
+  const [renaming, setRenaming] = useState(false);
+  const { serviceNumber } = service;
+  const name = { service: serviceName(service) };
+  const question = {
+    title: t('removeTitle', name),
+    message: t('removeMessage'),
+    confirmLabel: t('removeConfirm'),
+  };
+  return (
+    <Inline gap="xs">
+      <Column grow gap="none">
+        <Text variant="strong">{name.service}</Text>
+        <Text variant="small" colour="secondary">
+          {common('serviceNumber', { number: serviceNumber })}
+        </Text>
+      </Column>
+      <IconButton
+        icon="pencil-outline"
+        label={t('rename', name)}
+        onPress={() => setRenaming(true)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        tone="danger"
+        label={t('remove', name)}
+        onPress={() =>
+          confirmAndRun(
+            question,
+            () => removeService(serviceNumber),
+            t('removed'),
+          )
+        }
+      />
+      {renaming && (
+        <RenameSheet service={service} onClose={() => setRenaming(false)} />
+      )}
+    </Inline>
+  );
+}
+
+export function LinkedServices(): ReactNode {
+  const common = useStrings(commonStrings);
+  return (
+    <SectionCard title={common('yourServices')}>
+      {useServices().map(service => (
+        <ServiceRow key={service.serviceNumber} service={service} />
+      ))}
+      <Button
+        label={common('addService')}
+        variant="tinted"
+        icon="plus"
+        onPress={() => openScreen('AddService')}
+      />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,15 @@
+import { confirm, showToast, type Question } from '../../components/overlays';
+import { errorMessage } from '../../i18n/errors';
+
+/** Asks before something that cannot be undone, and says how it went. */
+export async function confirmAndRun(
+  question: Question,
+  action: () => Promise<void>,
+  done: string,
+): Promise<void> {
+  if (!(await confirm({ ...question, destructive: true }))) return;
+  await action().then(
+    () => showToast(done),
+    error => showToast(errorMessage(error), 'danger'),
+  );
+}
