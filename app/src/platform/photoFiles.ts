@@ -1,15 +1,12 @@
 // Queued photos. The picker's files are temporary, and iOS moves the app's folder at
 // each update, so the queue holds names and this file knows where they are.
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import { makeFolder, remove } from './folders';
 
 const { fs } = ReactNativeBlobUtil;
 
 function folderOf(userId: string): string {
   return `${fs.dirs.DocumentDir}/queued-photos/${userId}`;
-}
-
-async function remove(path: string): Promise<void> {
-  if (await fs.exists(path)) await fs.unlink(path);
 }
 
 export async function keepPhoto(
@@ -18,7 +15,7 @@ export async function keepPhoto(
   uri: string,
 ): Promise<void> {
   const folder = folderOf(userId);
-  if (!(await fs.isDir(folder))) await fs.mkdir(folder);
+  await makeFolder(folder);
   await fs.cp(decodeURI(uri.replace(/^file:\/\//, '')), `${folder}/${name}`);
 }
 
