@@ -57,8 +57,8 @@ test('a fault is followed live from possible to restored, and into the history',
   );
 
   await phone.button('¿Sigues sin luz?').click();
-  await page.getByRole('checkbox', { name: /Confirmo/ }).click();
   await phone.button('Enviar reporte').click();
+  await phone.button('Sí, enviar').click();
   await expect(phone.text(/^Ticket /).first()).toBeVisible();
   await phone.openTab('Inicio');
   await expect(page.getByTestId('supply')).toContainText(
