@@ -29,6 +29,12 @@ export function cachedServices(): LinkedService[] {
   return queryClient.getQueryData(servicesQuery.queryKey) ?? NONE;
 }
 
+export function isLinked(serviceNumber?: string): boolean {
+  return cachedServices().some(
+    service => service.serviceNumber === serviceNumber,
+  );
+}
+
 export function refreshServices(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: servicesQuery.queryKey });
 }

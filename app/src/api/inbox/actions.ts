@@ -1,7 +1,7 @@
 import { openScreen } from '../../navigation/navigate';
 import type { Tap } from '../../platform/trayTypes';
 import { selectService } from '../selection';
-import { cachedServices } from '../services';
+import { isLinked } from '../services';
 import { currentSession } from '../session';
 import type { Marks } from './marks';
 import { openInbox, type StoredInbox } from './store';
@@ -42,10 +42,7 @@ export function openTarget({
   serviceNumber,
   target,
 }: Pick<Tap, 'serviceNumber' | 'target'>): boolean {
-  const linked = cachedServices().some(
-    service => service.serviceNumber === serviceNumber,
-  );
-  if (!target || !serviceNumber || !linked) return false;
+  if (!target || !serviceNumber || !isLinked(serviceNumber)) return false;
   selectService(serviceNumber);
   if (target.startsWith(BILL)) {
     const billId = decodeURIComponent(target.slice(BILL.length));

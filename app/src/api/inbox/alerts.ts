@@ -5,8 +5,9 @@ import {
 import type { Notification } from '@electricity-bill/domain/notifications/schemas';
 import { notificationStrings } from '../../i18n/notifications';
 import * as tray from '../../platform/tray';
-import type { Alert } from '../../platform/trayTypes';
+import type { Alert, Tap } from '../../platform/trayTypes';
 import { toPhoneTime } from '../clock';
+import { isLinked } from '../services';
 import type { Session } from '../session';
 import { useInbox } from './state';
 import type { Inbox } from './store';
@@ -61,22 +62,18 @@ export async function announce(
 export async function tidyTray(inbox: Inbox): Promise<void> {
   const shown = await tray.listShown();
   if (!inbox.open || shown.length === 0) return;
-  const { items, hasOlder } = useInbox.getState();
+  const { items } = useInbox.getState();
   const superseded = supersededIds(items);
-  const oldest = hasOlder ? Number(items.at(-1)?.id) : 0;
-  const isSpent = (id: string): boolean => {
-    const item = items.find(other => other.id === id);
-    if (item) return item.read || superseded.has(id);
-    return Number(id) > oldest && Number(id) <= (inbox.stored.checkpoint ?? 0);
+  const isSpent = ({ userId, noticeId, serviceNumber }: Tap): boolean => {
+    if (userId !== inbox.session.userId) return true;
+    if (!noticeId) return false;
+    const item = items.find(({ id }) => id === noticeId);
+    return item
+      ? item.read || superseded.has(noticeId)
+      : !isLinked(serviceNumber);
   };
   await tray.remove(
-    shown
-      .filter(
-        ({ tap }) =>
-          tap.userId !== inbox.session.userId ||
-          (tap.noticeId !== undefined && isSpent(tap.noticeId)),
-      )
-      .map(({ id }) => id),
+    shown.filter(({ tap }) => isSpent(tap)).map(({ id }) => id),
   );
 }
 

@@ -5,7 +5,7 @@ import {
 import type { Notification } from '@electricity-bill/domain/notifications/schemas';
 import type { Contents } from '../../api/inbox/state';
 
-/** So that one service's storm does not bury the others. */
+/** Until it is expanded, a service shows this many notices that still hold, so that its storm buries nothing else. */
 const SHOWN_PER_SERVICE = 3;
 
 export type Row = { key: string } & (
@@ -21,7 +21,11 @@ export function toRows({ items, unread }: Contents, expanded: string[]): Row[] {
   return groups.flatMap(notices => {
     const { serviceNumber, serviceName } = notices[0]!;
     const whole = groups.length === 1 || expanded.includes(serviceNumber);
-    const shown = whole ? notices : notices.slice(0, SHOWN_PER_SERVICE);
+    const shown = whole
+      ? notices
+      : notices
+          .filter(({ id }) => !superseded.has(id))
+          .slice(0, SHOWN_PER_SERVICE);
     const count = notices.length - shown.length;
     const rows: Row[] = [
       {
