@@ -31,6 +31,7 @@ const SERVICE = {
     message: '',
     interruptions: [],
     updatedAt: '2026-02-17T12:00:00Z',
+    checkedAt: '2026-02-17T12:00:00Z',
   },
 };
 
