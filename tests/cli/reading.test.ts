@@ -55,6 +55,25 @@ describe('a file as a Chilean office saves it', () => {
     },
   );
 
+  test.each(['windows-1252', 'utf8', 'utf-16'] as const)(
+    'keeps two accents among digits, in %s',
+    async encoding => {
+      const row = (id: string, method: string) =>
+        `${id};1234567-4;122.060;${method};17-02-2026`;
+      const plain = Array.from({ length: 500 }, (_, n) => row(`p${n}`, 'caja'));
+      const text = [
+        'id;serviceNumber;amountClp;method;paidAt',
+        ...plain,
+        row('z', 'depósito Ñuble'),
+      ];
+      const { records } = await preview(
+        'payments',
+        iconv.encode(text.join('\n'), encoding),
+      );
+      expect(records.at(-1).method).toBe('depósito Ñuble');
+    },
+  );
+
   test('a list needs no header, and names its bad line', async () => {
     const read = (text: string) =>
       readList(fileWith(text), 'serviceNumber', serviceNumber);

@@ -10,8 +10,6 @@ import { readText } from './text';
 /** Enough text to hold a title and the header below it. */
 const START_CHARACTERS = 32 * 1024;
 
-/** A workbook, or UTF-16 read as bytes. A stray NUL further down spoils only its row. */
-const BINARY_START = /^[^]{0,20}\0/;
 const JSON_START = /^\s*(\{|\[\s*([[\]{"\d]|$))/;
 
 /** A file's records in batches, as it is read. Its content, not its name, says whether it is JSON. */
@@ -28,11 +26,6 @@ export async function* readRecords(
     start += value;
   }
   if (start.trim() === '') throw new Error('The file is empty.');
-  if (BINARY_START.test(start)) {
-    throw new Error(
-      'This is not a text file. Save a workbook as CSV first; for UTF-16 with no byte-order mark, add --encoding utf-16.',
-    );
-  }
   yield* JSON_START.test(start)
     ? readJson(prepend(start, text), layout, options)
     : readTable(start, text, layout, options);
