@@ -2,14 +2,17 @@ import { sum } from '../core/numbers';
 import type { Payable } from './schemas';
 
 /**
- * The oldest overdue bill, if a newer one is chosen: then it must be paid too.
+ * The oldest overdue bill, if a newer one is chosen: then it must be paid too. Earlier debt
+ * counts as one whatever its date, which it only borrows from the bill that printed it.
  * `payables` are a service's, oldest first.
  */
 export function heldPayable(
   payables: readonly Payable[],
   chosenIds: readonly string[],
 ): Payable | undefined {
-  const oldest = payables.findIndex(payable => payable.overdue);
+  const oldest = payables.findIndex(
+    ({ overdue, period }) => overdue || period === null,
+  );
   const newer = payables.slice(oldest + 1);
   return newer.some(({ id }) => chosenIds.includes(id))
     ? payables[oldest]

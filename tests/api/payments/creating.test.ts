@@ -60,28 +60,31 @@ test('the oldest overdue bill goes first, and the others are free to choose', as
   expect(await outcome(newest)).toBe('200');
 });
 
-test('earlier debt is paid like the oldest bill: alone, or along with the bill that printed it', async () => {
-  const n = await world.addService();
-  const first = aBillDueIn(n, -20, {
-    amountClp: 159_000,
-    previousBalanceClp: 243_500,
-  });
-  const second = aBillDueIn(n, 10);
-  await world.load('bills', [first, second]);
-  const customer = await world.signIn([n]);
-  const { items } = await customer.get(`/services/${n}/payables`);
-  expect(items[0]).toMatchObject({ period: null, amountClp: 243_500 });
-  expect(
-    await customer.outcome('POST', '/payments', { billIds: [second.id] }),
-  ).toBe('422 OLDEST_BILL_FIRST');
-  expect(await payByCard(customer, [first.id], 'decline')).toMatchObject({
-    amountClp: 402_500,
-  });
-  await payByCard(customer, [items[0].id]);
-  expect(await customer.all('/services')).toMatchObject([
-    { balanceClp: 204_000 },
-  ]);
-});
+test.each([-20, 5])(
+  'earlier debt is paid like the oldest bill: alone, or along with the bill that printed it, due in %i days',
+  async days => {
+    const n = await world.addService();
+    const first = aBillDueIn(n, days, {
+      amountClp: 159_000,
+      previousBalanceClp: 243_500,
+    });
+    const second = aBillDueIn(n, 40);
+    await world.load('bills', [first, second]);
+    const customer = await world.signIn([n]);
+    const { items } = await customer.get(`/services/${n}/payables`);
+    expect(items[0]).toMatchObject({ period: null, amountClp: 243_500 });
+    expect(
+      await customer.outcome('POST', '/payments', { billIds: [second.id] }),
+    ).toBe('422 OLDEST_BILL_FIRST');
+    expect(await payByCard(customer, [first.id], 'decline')).toMatchObject({
+      amountClp: 402_500,
+    });
+    await payByCard(customer, [items[0].id]);
+    expect(await customer.all('/services')).toMatchObject([
+      { balanceClp: 204_000 },
+    ]);
+  },
+);
 
 test('a payment is for bills of one service that the user has', async () => {
   const mine = await aDebtor(world);
