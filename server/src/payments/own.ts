@@ -13,6 +13,9 @@ export async function getPayment(
   id: string,
 ): Promise<Payment> {
   const found = await requirePayment(context.db, id);
+  // The payer must learn how it ended, even if the link ended meanwhile.
+  if (isCardPayment(found) && found.userId === userId)
+    return presentToUser(context, userId, found);
   const linked = await context.db.$count(
     links,
     and(eq(links.userId, userId), eq(links.serviceNumber, found.serviceNumber)),

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { aPayment } from '../../support/bills';
-import { aDebtor, payByCard } from '../../support/payments';
+import {
+  aDebtor,
+  comeBack,
+  payByCard,
+  visitGateway,
+} from '../../support/payments';
 import { useWorld } from '../../support/useWorld';
 
 const world = await useWorld();
@@ -49,5 +54,18 @@ test('card and outside payments make one list, newest first, at any page size', 
   expect(await ids('', 1)).toEqual(all);
   expect(await ids('?settled=true', 2)).toEqual(
     all.filter(id => id !== declined.id),
+  );
+});
+
+test('the payer alone still learns the result when the holder changes during a payment', async () => {
+  const { n, start, read } = await aDebtor(world);
+  const partner = await world.signIn([n]);
+  const payment = await start();
+  const back = await visitGateway(payment, 'approve');
+  await world.addService({ serviceNumber: n, holderId: '22.222.222-2' });
+  await comeBack(back);
+  expect(await read(payment)).toMatchObject({ state: 'paid' });
+  expect(await partner.outcome('GET', `/payments/${payment.id}`)).toBe(
+    '404 NOT_FOUND',
   );
 });
