@@ -1,4 +1,5 @@
 import type { PaymentRecord } from '@electricity-bill/domain/billing/records';
+import { uuid } from '@electricity-bill/domain/core/fields';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import { sql } from 'drizzle-orm';
 import { array, type Db } from '../infra/database/sql';
@@ -6,22 +7,28 @@ import type { Reject } from '../infra/imports';
 import { advanceLocked } from './advance';
 import { type CardPayment, cardPayments } from './tables';
 
-/** Gives a way to find the card payment that a record is, by its order or by an earlier match. */
+/** Gives a way to find the card payment that a record is, by its order, our own id or an earlier match. */
 async function findOurs(
   tx: Db,
   records: PaymentRecord[],
 ): Promise<(record: PaymentRecord) => CardPayment | undefined> {
   const orders = records.flatMap(record => record.order ?? []);
   const ids = records.map(record => record.id);
+  const ownIds = ids.filter(id => uuid.safeParse(id).success);
   const found = await tx
     .select()
     .from(cardPayments)
     .where(
-      sql`buy_order = any(${array(orders, 'text')}) or imported_id = any(${array(ids, 'text')})`,
+      sql`buy_order = any(${array(orders, 'text')}) or imported_id = any(${array(ids, 'text')})
+        or id = any(${array(ownIds, 'uuid')})`,
     );
   const byOrder = new Map(found.map(payment => [payment.buyOrder, payment]));
-  const byId = new Map(found.map(payment => [payment.importedId, payment]));
-  return ({ id, order = '' }) => byId.get(id) ?? byOrder.get(order);
+  const byImportedId = new Map(
+    found.map(payment => [payment.importedId, payment]),
+  );
+  const byOwnId = new Map(found.map(payment => [payment.id, payment]));
+  return ({ id, order = '' }) =>
+    byOwnId.get(id.toLowerCase()) ?? byImportedId.get(id) ?? byOrder.get(order);
 }
 
 /**

@@ -123,6 +123,17 @@ test('a matched payment stays one through re-imports, and a reversal holds', asy
   expect(await books()).toEqual({ balanceClp: 45_000, creditClp: 0 });
 });
 
+test('a card payment that comes back under our own id, with no order, is credited once', async () => {
+  const { n, customer, billIds, books } = await aDebtor(world);
+  const { id } = await payByCard(customer, billIds);
+  await world.load('payments', [
+    aPayment(n, 45_000, { id }),
+    aPayment(n, 45_000, { id: id.toUpperCase() }),
+  ]);
+  expect(await books()).toEqual(SETTLED);
+  expect(await customer.all(`/services/${n}/payments`)).toHaveLength(1);
+});
+
 test('our order with another amount or service is refused', async () => {
   const { n, customer, billIds, books } = await aDebtor(world);
   const { order } = await payByCard(customer, billIds);
