@@ -27,10 +27,14 @@ export function noticesAhead(
 ): { day: NoticeDay; dueAt: number }[] {
   const today = localDate(now, timeZone);
   if (daysBetween(dueDate, today) > HISTORY_AFTER_DAYS) return [];
-  const overdue = OVERDUE_DAYS.map(day => ({
-    day,
-    dueAt: instantAt(addDays(dueDate, day), NOTICE_TIME, timeZone),
-  }));
+  // Imports run at night, so one whose day has passed waits for the morning too.
+  const overdue = OVERDUE_DAYS.map(day => {
+    const date = addDays(dueDate, day);
+    return {
+      day,
+      dueAt: instantAt(date < today ? today : date, NOTICE_TIME, timeZone),
+    };
+  });
   if (!isNewBill(issueDate, today)) return overdue;
   const dueAt =
     issueDate > today ? instantAt(issueDate, NOTICE_TIME, timeZone) : now;

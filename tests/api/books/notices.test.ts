@@ -94,6 +94,18 @@ test('history is silent, and of two notices due at once only the later goes', as
   expect(await inbox(customer)).toEqual([...first, 'general ahead']);
 });
 
+test('a night import of overdue bills waits for 09:00, and sends one notice on day 7', async () => {
+  const { n, customer } = await aCustomer('2027-03-20T02:00-03:00');
+  await world.load('bills', [
+    due(n, 'day7', '2027-03-13'),
+    due(n, 'day3', '2027-03-17'),
+  ]);
+  await world.setClock('2027-03-20T08:59-03:00');
+  expect(await inbox(customer)).toEqual([]);
+  await world.setClock('2027-03-20T09:00-03:00');
+  expect(await inbox(customer)).toEqual(['overdue day7', 'overdue day3']);
+});
+
 test('each user is told once, and a new link hears only what comes after it', async () => {
   const { n, customer } = await aCustomer('2027-03-20T15:00Z');
   const unlinked = await world.addService();
