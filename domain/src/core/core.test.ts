@@ -33,6 +33,12 @@ describe('identifiers', () => {
     },
   );
 
+  test('a RUT may be short, as the first ones issued are', () => {
+    expect(parseRut('1-9')).toBe('1-9');
+    expect(parseRut('1.234-3')).toBe('1234-3');
+    expect(parseRut('0-0')).toBeUndefined();
+  });
+
   test('a RUT takes K in either case', () => {
     expect(parseRut('10.000.013-k')).toBe('10000013-K');
     expect(parseRut('10000013K')).toBe('10000013-K');

@@ -27,7 +27,7 @@ export function parseServiceNumber(typed: string): string | undefined {
 
 /** The plain form, `11111111-1`, of a RUT with a right check digit. */
 export function parseRut(typed: string): string | undefined {
-  return parseChecked(typed, /^0*([1-9]\d{4,8})([\dK])$/);
+  return parseChecked(typed, /^0*([1-9]\d{0,8})([\dK])$/);
 }
 
 /** The stored form, `+56961234567`, of a Chilean phone number. */
