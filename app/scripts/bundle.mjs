@@ -1,6 +1,7 @@
 // Makes the release bundles for both phones and compiles them as their builds do.
 // It catches imports and syntax that only the browser accepts, and needs no phone SDK.
-import { execFileSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -19,24 +20,42 @@ const hermesc = join(
   HERMESC[process.platform],
 );
 const cli = join(folderOf('react-native'), 'cli.js');
-const run = (program, args) =>
-  execFileSync(program, args, { stdio: 'inherit' });
 
-for (const platform of ['android', 'ios']) {
+async function run(program, args) {
+  // These bundles are thrown away, so they need no backend's address.
+  const env = { ...process.env, BUNDLE_NOT_SHIPPED: 'true' };
+  const [code] = await once(
+    spawn(program, args, { stdio: 'inherit', env }),
+    'exit',
+  );
+  if (code !== 0) process.exit(1);
+}
+
+async function bundle(platform) {
   const folder = join('build', platform);
-  const bundle = join(folder, 'index.bundle');
-  const bytecode = join(folder, 'index.hbc');
+  const script = join(folder, 'index.bundle');
   mkdirSync(folder, { recursive: true });
-  run(process.execPath, [
+  await run(process.execPath, [
     cli,
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
-    `--bundle-output=${bundle}`,
+    `--bundle-output=${script}`,
     `--assets-dest=${folder}`,
   ]);
-  run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
+  return script;
+}
+
+async function compile(script) {
+  const bytecode = join(dirname(script), 'index.hbc');
+  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, script]);
   console.log(`${bytecode}: ${Math.round(statSync(bytecode).size / 1024)} kB`);
 }
+
+// Metro fills every core and hermesc only one, so one phone compiles while the other is bundled.
+await Promise.all([
+  compile(await bundle('android')),
+  bundle('ios').then(compile),
+]);
