@@ -4,6 +4,8 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'app/test/**'];
 
+const NOT_ON_PHONES = 'On phones it is missing, partial, or differs by model.';
+
 /** Keeps a layer's source from importing the named packages. */
 function layer(files, forbidden, message) {
   const group = forbidden.flatMap(name => [name, `${name}/*`]);
@@ -74,6 +76,53 @@ export default defineConfig(
     workspaces('server', 'sandbox'),
     'The app shares code with the server only through the domain.',
   ),
+  {
+    // A browser has these, so the journeys would pass and the phones would crash.
+    files: ['app/src/**', 'domain/src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Buffer',
+          'TextDecoder',
+          'URL',
+          'crypto',
+          'document',
+          'localStorage',
+          'navigator',
+          'structuredClone',
+          'window',
+        ].map(name => ({ name, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'AbortSignal.any',
+          'AbortSignal.timeout',
+          'Array.fromAsync',
+          'Intl.DisplayNames',
+          'Intl.ListFormat',
+          'Intl.Locale',
+          'Intl.NumberFormat',
+          'Intl.PluralRules',
+          'Intl.RelativeTimeFormat',
+          'Intl.Segmenter',
+          'Map.groupBy',
+          'Object.groupBy',
+        ].map(name => {
+          const [object, property] = name.split('.');
+          return { object, property, message: NOT_ON_PHONES };
+        }),
+        ...[
+          'toSorted',
+          'toLocaleString',
+          'toLocaleDateString',
+          'toLocaleTimeString',
+        ].map(property => ({ property, message: NOT_ON_PHONES })),
+      ],
+    },
+  },
   {
     files: ['domain/src/**'],
     ignores: TESTS,

@@ -4,7 +4,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
-  type Ref,
 } from 'react';
 import {
   KeyboardAvoidingView,
@@ -15,6 +14,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../hooks/useOnline';
+import { useRevealFocusedField } from '../hooks/useRevealFocusedField';
 import { commonStrings } from '../i18n/common';
 import { useStrings } from '../i18n/strings';
 import { themedStyles, useColours } from '../theme/theme';
@@ -84,7 +84,6 @@ interface Props extends PropsWithChildren, Partial<TitleProps> {
   onRefresh?: () => Promise<unknown>;
   /** False gives the children the whole area, unpadded and untitled: for a list, map or viewer. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   header?: boolean;
 }
 
@@ -96,13 +95,13 @@ export function Page({
   footer,
   onRefresh,
   scroll = true,
-  scrollRef,
   header = true,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const revealFocusedField = useRevealFocusedField();
   // The tab bar keeps clear of the home bar itself.
   const paddingBottom = useNavigation().getState()?.type === 'tab' ? 0 : bottom;
   return (
@@ -118,7 +117,7 @@ export function Page({
         <Column role="main" grow gap="none">
           {scroll ? (
             <ScrollView
-              ref={scrollRef}
+              {...revealFocusedField}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}

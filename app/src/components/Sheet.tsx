@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -12,13 +12,23 @@ import { commonStrings } from '../i18n/common';
 import { useStrings } from '../i18n/strings';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
+import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './layout';
+import { useOverlays } from './overlays';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   title: string;
   onClose: () => void;
+}
+
+/** A modal covers the toasts, so it repeats a problem that is raised while it is open. */
+function Problem(): ReactNode {
+  const toast = useOverlays(overlays => overlays.toast);
+  const [earlier] = useState(toast);
+  if (!toast || toast === earlier || toast.tone === 'good') return null;
+  return <Banner {...toast} />;
 }
 
 /** A modal panel at the foot of the screen. It is open while it is rendered. */
@@ -58,6 +68,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               <IconButton icon="close" label={t('close')} onPress={onClose} />
             </Inline>
             {children}
+            <Problem />
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
