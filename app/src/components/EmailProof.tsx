@@ -6,6 +6,7 @@ import {
 import { MINUTE } from '@electricity-bill/domain/core/time';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { showRefusal, useSchemaForm } from '../hooks/useSchemaForm';
 import { accountStrings } from '../i18n/account';
 import { useStrings } from '../i18n/strings';
@@ -88,6 +89,7 @@ function CodeStep({
     onSuccess: () => reset(),
     onError: showError,
   });
+  useAndroidBack(() => onOtherStep(email));
   return (
     <>
       <Text variant="small" colour="secondary">

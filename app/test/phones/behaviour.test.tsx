@@ -1,9 +1,16 @@
 // What only a phone does, and so no browser journey can show.
-import { focusManager } from '@tanstack/react-query';
-import { act, render, renderHook, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+import { BackHandler, Platform, TextInput } from 'react-native';
 import { queryClient } from '../../src/api/cache';
 import { ApiError } from '../../src/api/errors';
+import { EmailProof } from '../../src/components/EmailProof';
 import { showToast } from '../../src/components/overlays';
 import { Sheet } from '../../src/components/Sheet';
 import { useRevealFocusedField } from '../../src/hooks/useRevealFocusedField';
@@ -53,6 +60,30 @@ test.each([
   props.onScroll({ nativeEvent: { contentOffset: { y } } });
   props.onLayout({ nativeEvent: { layout: { height: 300 } } });
   expect(props.ref.current.scrollTo.mock.calls).toEqual(scrolls);
+});
+
+test('Android’s Back goes from the code to the address, and not out of the app', async () => {
+  jest.useFakeTimers();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  render(
+    <QueryClientProvider client={queryClient}>
+      <EmailProof
+        label="Correo"
+        hint=""
+        confirmLabel="Entrar"
+        requestCode={async () => {}}
+        confirm={async () => {}}
+      />
+    </QueryClientProvider>,
+  );
+  fireEvent.changeText(screen.getByLabelText('Correo'), 'ana@example.cl');
+  fireEvent.press(screen.getByRole('button'));
+  await screen.findByText('Entrar');
+
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.getByDisplayValue('ana@example.cl')).toBeOnTheScreen();
+  platform.restore();
 });
 
 test('two downloads may make one folder at once, and a real failure still shows', async () => {
