@@ -142,3 +142,29 @@ test('an import keeps the good records and names the others', async () => {
     ],
   });
 });
+
+test('customers who ask at the same moment each get their own services, newest first', async () => {
+  const customers = [];
+  for (const count of [2, 0, 1, 3]) {
+    const numbers = [];
+    while (numbers.length < count) numbers.push(await world.addService());
+    customers.push({
+      numbers: numbers.toReversed(),
+      client: await world.signIn(numbers),
+    });
+  }
+  const asked = Array.from({ length: 20 }, () => customers).flat();
+  const answers = await Promise.all(
+    asked.map(({ client }) =>
+      world.sandbox.server.app.inject({
+        url: '/v1/services',
+        headers: { authorization: `Bearer ${client.token}` },
+      }),
+    ),
+  );
+  expect(
+    answers.map(answer =>
+      answer.json().items.map(service => service.serviceNumber),
+    ),
+  ).toEqual(asked.map(({ numbers }) => numbers));
+});

@@ -5,6 +5,7 @@ import { DAY } from '@electricity-bill/domain/core/time';
 import { eq, type SQL } from 'drizzle-orm';
 import type { onRequestAsyncHookHandler } from 'fastify';
 import type { Context } from '../infra/context';
+import { batchedRead } from '../infra/database/batchedRead';
 import { type Db, notify } from '../infra/database/sql';
 import { sessions } from './tables';
 
@@ -23,9 +24,12 @@ declare module 'fastify' {
 /** Every instance hears an ended session's token hash here, and closes its streams. */
 export const SESSION_ENDED = 'session_ended';
 
-const FIND_SESSION = `
-  select user_id as "userId", extract(epoch from last_used_at) * 1000 as "lastUsedAt"
-  from sessions where token_hash = $1`;
+const findSession = batchedRead<{ userId: number; lastUsedAt: number }>(
+  'session',
+  { token_hash: 'text' },
+  `select user_id as "userId", extract(epoch from last_used_at) * 1000 as "lastUsedAt"
+  from sessions s where s.token_hash = asked.token_hash`,
+);
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -59,13 +63,7 @@ export function requireSession(context: Context): onRequestAsyncHookHandler {
       request.headers.authorization ?? '',
     )?.[1];
     const tokenHash = hashToken(token ?? '');
-    const [found] = token
-      ? await context.prepared<{ userId: number; lastUsedAt: number }>(
-          'session',
-          FIND_SESSION,
-          [tokenHash],
-        )
-      : [];
+    const [found] = token ? await findSession(context, tokenHash) : [];
     if (!found || now - found.lastUsedAt > TOKEN_LIFETIME)
       throw new Refusal('UNAUTHORIZED', 'Sign in again.');
     if (now - found.lastUsedAt > DAY) {

@@ -1,12 +1,17 @@
 import { toIso } from '@electricity-bill/domain/core/time';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import type { Context } from '../infra/context';
+import { batchedRead } from '../infra/database/batchedRead';
 import { presentSupply, supplyColumns, type SupplyRow } from '../supply/status';
 import { notLinked } from './access';
 
 // One JSON column costs the driver far less than seventeen plain ones.
-const LINKED_SERVICES = `
-  select to_json(shown) as service, ${supplyColumns('$2')}
+const readLinkedServices = batchedRead<
+  SupplyRow & { service: Omit<LinkedService, 'supply'> }
+>(
+  'linked-services',
+  { user_id: 'int', now: 'timestamptz' },
+  `select to_json(shown) as service, ${supplyColumns('asked.now')}
   from links l
   join services s using (service_number)
   join companies c on c.id = s.company
@@ -17,8 +22,9 @@ const LINKED_SERVICES = `
       s.company, c.name as "companyName", c.colour as "companyColour", c.call_centre as "callCentre",
       coalesce(b.balance_clp, 0) as "balanceClp", coalesce(b.credit_clp, 0) as "creditClp",
       b.due_date as "dueDate", b.last_billed_clp as "lastBilledClp") shown
-  where l.user_id = $1
-  order by l.linked_at desc, service_number`;
+  where l.user_id = asked.user_id
+  order by l.linked_at desc, service_number`,
+);
 
 export async function listLinkedServices(
   context: Context,
@@ -26,9 +32,7 @@ export async function listLinkedServices(
 ): Promise<LinkedService[]> {
   const now = context.now();
   const checkedAt = toIso(now);
-  const found = await context.prepared<
-    SupplyRow & { service: Omit<LinkedService, 'supply'> }
-  >('linked-services', LINKED_SERVICES, [userId, checkedAt]);
+  const found = await readLinkedServices(context, userId, checkedAt);
   return found.map(row =>
     Object.assign(row.service, {
       linkedAt: toIso(Date.parse(row.service.linkedAt)),

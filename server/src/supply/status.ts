@@ -12,6 +12,7 @@ import {
   shownUntil,
 } from '@electricity-bill/domain/supply/status';
 import type { Context } from '../infra/context';
+import { batchedRead } from '../infra/database/batchedRead';
 import { openOutageOf } from '../reports/openOutage';
 import { notLinked } from '../services/access';
 import { interruptionsSince } from './membership';
@@ -29,10 +30,9 @@ export interface SupplyRow {
 
 /** The columns of a `SupplyRow` for the `services` row aliased `s`. */
 export function supplyColumns(now: string, withTimeline = false): string {
-  // As a subquery the time is hidden from the planner, which then plans the statement only once.
   return `
     (select json_agg(json_build_array(i.shown, part.restored_at ${withTimeline ? ', i.timeline' : ''}))
-      ${interruptionsSince(`(select ${now}::timestamptz)`)}) as interruptions,
+      ${interruptionsSince(now)}) as interruptions,
     ${openOutageOf('s.service_number')} as "openOutage"`;
 }
 
@@ -66,10 +66,13 @@ export function presentSupply(
   };
 }
 
-const OWN_SUPPLY = `
-  select ${supplyColumns('$3', true)}
+const readOwnSupply = batchedRead<SupplyRow>(
+  'own-supply',
+  { user_id: 'int', number: 'text', now: 'timestamptz' },
+  `select ${supplyColumns('asked.now', true)}
   from links l join services s using (service_number)
-  where l.user_id = $1 and service_number = $2`;
+  where l.user_id = asked.user_id and service_number = asked.number`,
+);
 
 export async function readSupply(
   context: Context,
@@ -78,11 +81,7 @@ export async function readSupply(
 ): Promise<SupplyDetail> {
   const now = context.now();
   const checkedAt = toIso(now);
-  const [row] = await context.prepared<SupplyRow>('own-supply', OWN_SUPPLY, [
-    userId,
-    serviceNumber,
-    checkedAt,
-  ]);
+  const [row] = await readOwnSupply(context, userId, serviceNumber, checkedAt);
   if (!row) throw notLinked();
   const cancelled = ownInterruptions(row).filter(
     item => item.cancelledAt && now < shownUntil(item),
