@@ -1,8 +1,7 @@
-// Makes the release bundles for both phones and compiles them as their builds do.
+// Makes the release bundles for both phones and compiles them with Hermes.
 // It catches imports and syntax that only the browser accepts, and needs no phone SDK.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdirSync, statSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
@@ -21,21 +20,16 @@ const hermesc = join(
 );
 const cli = join(folderOf('react-native'), 'cli.js');
 
-async function run(program, args) {
-  // These bundles are thrown away, so they need no backend's address.
-  const env = { ...process.env, BUNDLE_NOT_SHIPPED: 'true' };
-  const [code] = await once(
-    spawn(program, args, { stdio: 'inherit', env }),
-    'exit',
-  );
-  if (code !== 0) process.exit(1);
-}
+// These bundles are thrown away, so they need no backend's address.
+const env = { ...process.env, BUNDLE_NOT_SHIPPED: 'true' };
+const run = (program, args) =>
+  execFileSync(program, args, { stdio: 'inherit', env });
 
-async function bundle(platform) {
+function bundle(platform) {
   const folder = join('build', platform);
   const script = join(folder, 'index.bundle');
   mkdirSync(folder, { recursive: true });
-  await run(process.execPath, [
+  run(process.execPath, [
     cli,
     'bundle',
     `--platform=${platform}`,
@@ -48,14 +42,11 @@ async function bundle(platform) {
   return script;
 }
 
-async function compile(script) {
+function compile(script) {
   const bytecode = join(dirname(script), 'index.hbc');
-  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, script]);
-  console.log(`${bytecode}: ${Math.round(statSync(bytecode).size / 1024)} kB`);
+  // Optimising takes five times as long, and finds no more errors.
+  run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, script]);
+  console.log(`Compiled ${script}`);
 }
 
-// Metro fills every core and hermesc only one, so one phone compiles while the other is bundled.
-await Promise.all([
-  compile(await bundle('android')),
-  bundle('ios').then(compile),
-]);
+for (const platform of ['android', 'ios']) compile(bundle(platform));
