@@ -21,6 +21,7 @@ export const streamRoute: Routes = async (api, context) => {
         summary: 'Follow the inbox as server-sent events',
         description:
           'Each event named `notification` holds a Notification. `Last-Event-ID` replays what was missed.',
+        produces: ['text/event-stream'],
         querystring: streamQuery,
         headers: streamHeaders,
       },

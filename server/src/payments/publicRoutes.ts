@@ -44,6 +44,7 @@ export const publicRoutes: Routes = async (api, context) => {
     if (!refusal) throw error;
     return sendPage(reply.code(ERROR_STATUS[refusal.code]), REFUSED);
   });
+  const produces = ['text/html'];
   const finish = (reply: FastifyReply): FastifyReply =>
     reply.redirect(context.settings.PUBLIC_URL + DONE_PATH, 303);
 
@@ -53,6 +54,7 @@ export const publicRoutes: Routes = async (api, context) => {
       exposeHeadRoute: false,
       schema: {
         summary: "A payment's gatewayUrl: sends the browser on to Webpay",
+        produces,
         params: z.object({ token: recordId }),
       },
     },
@@ -65,7 +67,10 @@ export const publicRoutes: Routes = async (api, context) => {
   const summary = 'Where Webpay sends the browser back';
   api.get(
     RETURN_PATH,
-    { exposeHeadRoute: false, schema: { summary, querystring: gatewayReturn } },
+    {
+      exposeHeadRoute: false,
+      schema: { summary, produces, querystring: gatewayReturn },
+    },
     async ({ query }, reply) => {
       await takeReturn(context, query);
       return finish(reply);
@@ -73,7 +78,14 @@ export const publicRoutes: Routes = async (api, context) => {
   );
   api.post(
     RETURN_PATH,
-    { schema: { summary, body: gatewayReturn } },
+    {
+      schema: {
+        summary,
+        produces,
+        consumes: ['application/x-www-form-urlencoded'],
+        body: gatewayReturn,
+      },
+    },
     async ({ body }, reply) => {
       await takeReturn(context, body);
       return finish(reply);
@@ -82,7 +94,7 @@ export const publicRoutes: Routes = async (api, context) => {
 
   api.get(
     DONE_PATH,
-    { schema: { summary: 'The last page of a visit to Webpay' } },
+    { schema: { summary: 'The last page of a visit to Webpay', produces } },
     (_request, reply) => sendPage(reply, DONE),
   );
 };
