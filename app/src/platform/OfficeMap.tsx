@@ -52,6 +52,9 @@ export default function OfficeMap({
       aria-label={label}
       style={StyleSheet.absoluteFill}
       styleURL={dark ? StyleURL.Dark : StyleURL.Street}
+      // On Android the page would otherwise take every drag, and the card could not round the corners.
+      requestDisallowInterceptTouchEvent
+      surfaceView={false}
       scaleBarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
