@@ -29,8 +29,8 @@ export interface Events {
   accountDeleted: { userId: number };
   /** These services were just imported, or given another commune or feeder. */
   servicesMoved: ServiceMove[];
-  /** An interruption was restored, wholly or in part, or cancelled. */
-  supplyRestored: { interruptionId: string };
+  /** Interruptions were restored, wholly or in part, cancelled, or imported as finished. */
+  supplyRestored: null;
 }
 
 export type Reactions = {

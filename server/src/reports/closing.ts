@@ -127,7 +127,7 @@ export const closeRestoredOutages: Duty = {
   },
 };
 
-/** For restorations that announce nothing, such as imported ones. */
+/** For what no sweep saw, such as a report whose service has since moved into a restored area. */
 export const closeOverlookedOutages: Duty = {
   name: 'close-overlooked-outages',
   kind: 'housekeeping',

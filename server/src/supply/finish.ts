@@ -99,8 +99,7 @@ export function restoreInterruption(
     const reply = await (area
       ? restorePart(tx, before, area, restoredAt, now)
       : close(tx, before, 'restored', restoredAt, now));
-    if (reply.changed)
-      await emit(context, tx, 'supplyRestored', { interruptionId: id });
+    if (reply.changed) await emit(context, tx, 'supplyRestored', null);
     return reply;
   });
 }
@@ -115,7 +114,7 @@ export function cancelInterruption(
     if (isClosed(before)) return replyFor(before, false);
     const reply = await close(tx, before, 'cancelled', now, now);
     // An earlier restoration may now be the last word for its services.
-    await emit(context, tx, 'supplyRestored', { interruptionId: id });
+    await emit(context, tx, 'supplyRestored', null);
     return reply;
   });
 }

@@ -4,6 +4,7 @@ import { entryOf, statementOf } from '@electricity-bill/domain/supply/revise';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../infra/context';
 import { array, type Db, lock, rows } from '../infra/database/sql';
+import { emit } from '../infra/events';
 import type { Reject } from '../infra/imports';
 import { countServices, type Group, loadGroups } from './census';
 import { keysOfArea } from './keys';
@@ -142,5 +143,6 @@ export function importPastInterruptions(
         };
       }),
     );
+    if (keyed.length > 0) await emit(context, tx, 'supplyRestored', null);
   });
 }

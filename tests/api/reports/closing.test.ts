@@ -147,3 +147,24 @@ test('a restoration closes more reports than one batch holds', async () => {
   const listed = await world.office.all('/reports');
   expect(listed.filter(({ status }) => status === 'closed')).toHaveLength(2501);
 });
+
+test('an imported restoration closes the outage at once, on Home too', async () => {
+  const service = await world.addService();
+  const customer = await world.signIn([service]);
+  const report = await customer.post('/reports', {
+    ...newReport(service),
+    createdAt: ago(2 * HOUR),
+  });
+  await world.load('interruptions', [
+    {
+      id: 'past',
+      kind: 'fault',
+      area: { services: [service] },
+      startsAt: ago(3 * HOUR),
+      restoredAt: ago(HOUR),
+    },
+  ]);
+  const [{ supply }] = await customer.all('/services');
+  expect([supply.state, supply.openOutage]).toEqual(['restored', undefined]);
+  expect(await statuses(report)).toEqual(['closed']);
+});
