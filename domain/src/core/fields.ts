@@ -84,7 +84,8 @@ export const instant = z.iso
     error: 'must be a time with its offset, like 2026-07-20T10:00:00-04:00',
     abort: true,
   })
-  .refine(value => YEAR.test(value), YEAR_MESSAGE);
+  // Judged in UTC, as it is stored and given back.
+  .refine(value => YEAR.test(new Date(value).toISOString()), YEAR_MESSAGE);
 
 export const serviceParams = z.object({ n: serviceNumber });
 
