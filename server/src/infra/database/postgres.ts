@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { type Database, type Listener, MIGRATIONS } from './sql';
+import { type Database, type Db, type Listener, MIGRATIONS } from './sql';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
 pg.types.setTypeParser(INT8, Number);
@@ -62,6 +62,7 @@ async function keepListening(
         if (closed) return await client.end();
         return listeners.forEach(([, listener]) => listener.missed());
       } catch {
+        await client.end();
         await sleep(SECOND);
       }
     }
@@ -80,6 +81,21 @@ async function keepListening(
   };
 }
 
+/** drizzle never gives a connection back when `begin` fails, so each restart would shrink the pool. */
+function overPool(pool: pg.Pool): Db {
+  const open = (client: pg.Pool | pg.PoolClient): Db =>
+    drizzle(client, { casing: 'snake_case' });
+  const byClient = new WeakMap<pg.PoolClient, Db>();
+  const db = open(pool);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const own = byClient.get(client) ?? open(client);
+    byClient.set(client, own);
+    return own.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
+
 export async function openPostgres(
   url: string,
   poolSize: number,
@@ -88,13 +104,14 @@ export async function openPostgres(
   const config = {
     connectionString: url,
     keepAlive: true,
-    // Compiling takes longer than any of these queries runs.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // Compiling takes longer than any of these queries runs. An instance that freezes or loses
+    // its network inside a transaction would otherwise hold its locks for hours.
+    options: '-c jit=off -c idle_in_transaction_session_timeout=60s',
     connectionTimeoutMillis: 10 * SECOND,
   };
   await migrateAlone(config);
-  // Compiling a query takes longer than running any of ours, even one over a whole batch.
-  const pool = new pg.Pool({ ...config, max: poolSize, options: '-c jit=off' });
+  const pool = new pg.Pool({ ...config, max: poolSize });
   pool.on('error', err =>
     log.warn({ err }, 'An idle database connection dropped'),
   );
@@ -102,7 +119,7 @@ export async function openPostgres(
   pool.on('connect', client => client.on('error', () => {}));
   const listening = await keepListening(config, log);
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: overPool(pool),
     prepared: async (name, text, values) =>
       (await pool.query({ name, text, values })).rows,
     listen: listening.listen,
