@@ -1,18 +1,19 @@
 import { Refusal } from '@electricity-bill/domain/core/errors';
 import { MINUTE } from '@electricity-bill/domain/core/time';
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
-import Fastify, {
-  type FastifyError,
-  type onRequestAsyncHookHandler,
-} from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import Fastify, { type onRequestAsyncHookHandler } from 'fastify';
 import { requireSession } from './accounts/sessions';
 import { AREAS } from './areas';
 import type { Api, Routes } from './infra/area';
 import { requireBackofficeKey } from './infra/backofficeKey';
 import type { Context } from './infra/context';
-import { asRefusal, refuse, validateWithZod } from './infra/replies';
+import { addOpenApi } from './infra/openApi';
+import {
+  answerErrors,
+  refuse,
+  refuseUnreadable,
+  validateWithZod,
+} from './infra/replies';
 import { addMetrics } from './operations/metrics';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -23,15 +24,29 @@ const REQUEST_TIMEOUT = 5 * MINUTE;
 /** Below about one packet, compressing saves no time on a weak signal. */
 const COMPRESS_FROM_BYTES = 1400;
 
+/** Many clients call every request JSON, also one that has no body. */
+function allowEmptyJson(app: Api): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parse(request, body, done) : done(null)),
+  );
+}
+
 function createApi(context: Context): Api {
   const app: Api = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT,
     trustProxy: context.settings.TRUSTED_PROXIES,
+    // A request that reaches a stopping server is served, and its connection then closed.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 1000 },
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (error, _request, reply) =>
       refuse(reply, new Refusal('INVALID_INPUT', error.message)),
   });
+  allowEmptyJson(app);
   app.setValidatorCompiler(validateWithZod);
   // Handlers are typed by their reply schemas, and the tests check every reply against them.
   app.setSerializerCompiler(() => reply => JSON.stringify(reply));
@@ -47,20 +62,7 @@ function createApi(context: Context): Api {
   app.setNotFoundHandler((_request, reply) =>
     refuse(reply, new Refusal('NOT_FOUND', 'There is no such route.')),
   );
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = asRefusal(error);
-    // The route's pattern is logged, since its address may hold a token.
-    if (!refusal)
-      context.log.error(
-        { err: error, route: request.routeOptions.url },
-        'A request failed',
-      );
-    return refuse(
-      reply,
-      refusal ??
-        new Refusal('INTERNAL', 'Something went wrong on our side. Try again.'),
-    );
-  });
+  app.setErrorHandler(answerErrors(context.log));
   return app;
 }
 
@@ -76,19 +78,7 @@ export async function buildApp(
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
   });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Electricity Bill', version: '1' },
-      components: {
-        securitySchemes: {
-          customer: { type: 'http', scheme: 'bearer' },
-          backoffice: { type: 'http', scheme: 'bearer' },
-        },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await addOpenApi(app);
 
   function mount(
     routes: Routes | undefined,
@@ -122,8 +112,5 @@ export async function buildApp(
       requireBackofficeKey(context),
     ]);
   }
-  app.get('/openapi.json', { schema: { hide: true } }, async () =>
-    app.swagger(),
-  );
   return app;
 }

@@ -1,3 +1,4 @@
+import { SECOND } from '@electricity-bill/domain/core/time';
 import { buildApp } from './app';
 import { AREAS } from './areas';
 import type { Api } from './infra/area';
@@ -12,6 +13,22 @@ export interface Server {
   listen(): Promise<string>;
   /** Finishes the requests and duties under way, then lets go of everything. */
   close(): Promise<void>;
+}
+
+/** Under the 30 seconds after which supervisors usually kill. */
+const SHUTDOWN_GRACE = 20 * SECOND;
+
+/** When an instance stops, all its streams reconnect at once. Node's default is 511. */
+const CONNECTION_BACKLOG = 4096;
+
+/** Node waits for every connection, also one that is kept alive after its last reply. */
+async function drain(app: Api): Promise<void> {
+  const { server } = app;
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const limit = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(limit);
 }
 
 export async function createServer(
@@ -33,10 +50,11 @@ export async function createServer(
       return app.listen({
         port: context.settings.PORT,
         host: context.settings.HOST,
+        backlog: CONNECTION_BACKLOG,
       });
     },
     async close() {
-      await Promise.all([app.close(), stopSchedule?.()]);
+      await Promise.all([drain(app), stopSchedule?.()]);
       await context.close();
     },
   };

@@ -2,12 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { SECOND } from '@electricity-bill/domain/core/time';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Settings } from './settings';
-
-const S3_TIMEOUT = 10 * SECOND;
 
 export interface FileStore {
   disk: Disk;
@@ -36,7 +33,7 @@ function inFolder(location: string): Disk {
 /** The S3 client takes its credentials from the usual `AWS_…` variables. */
 async function inBucket(
   bucket: string,
-  { S3_ENDPOINT, S3_REGION }: Settings,
+  { S3_ENDPOINT, S3_REGION, S3_TIMEOUT_MS }: Settings,
 ): Promise<Disk> {
   const { S3Driver } = await import('flydrive/drivers/s3');
   return new Disk(
@@ -48,8 +45,8 @@ async function inBucket(
       visibility: 'private',
       supportsACL: false,
       requestHandler: {
-        connectionTimeout: S3_TIMEOUT,
-        socketTimeout: S3_TIMEOUT,
+        connectionTimeout: S3_TIMEOUT_MS,
+        socketTimeout: S3_TIMEOUT_MS,
       },
     }),
   );

@@ -43,6 +43,7 @@ const serverSettings = commonSettings.extend({
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
   S3_REGION: z.string().default('us-east-1'),
+  S3_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
   TRUSTED_PROXIES: z.string().optional(),
 });
 

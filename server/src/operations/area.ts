@@ -1,17 +1,22 @@
 import { Refusal } from '@electricity-bill/domain/core/errors';
+import * as z from 'zod';
 import type { Area, Routes } from '../infra/area';
 import { pruneSignIns, vacuumEmbedded } from './housekeeping';
+
+const response = { 200: z.object({ status: z.string() }) };
 
 const publicRoutes: Routes = (api, context) => {
   api.get(
     '/health',
-    { schema: { summary: 'Whether the process answers' } },
+    { schema: { summary: 'Whether the process answers', response } },
     async () => ({ status: 'ok' }),
   );
 
   api.get(
     '/ready',
-    { schema: { summary: 'Whether this instance can take requests' } },
+    {
+      schema: { summary: 'Whether this instance can take requests', response },
+    },
     async () => {
       await context.prepared('ready', 'select 1', []).catch(() => {
         throw new Refusal('UNAVAILABLE', 'The database does not answer.');

@@ -1,13 +1,37 @@
 import { SECOND } from '@electricity-bill/domain/core/time';
-import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Api } from '../infra/area';
 import { requireBackofficeKey } from '../infra/backofficeKey';
 import type { Context } from '../infra/context';
+
+const BACKLOG = `
+  select (select count(*) from fan_out_tasks) as fan_out,
+    (select count(*) from account_mail) as account_mail,
+    (select count(*) from notice_mail) + (select coalesce(sum(last_id - first_id + 1), 0) from mailings) as notice_mail`;
+
+/** Absent while the database is down, when the other figures matter most. */
+function measureBacklog(context: Context): Gauge {
+  return new Gauge({
+    name: 'background_backlog',
+    help: 'Work that waits, for all instances together',
+    labelNames: ['queue'],
+    registers: [],
+    async collect() {
+      const [sizes = {}] = await context
+        .prepared<Record<string, number>>('backlog', BACKLOG, [])
+        .catch(() => []);
+      this.reset();
+      for (const [queue, size] of Object.entries(sizes))
+        this.set({ queue }, size);
+    },
+  });
+}
 
 /** Times every route added after it, and serves this instance's figures to Prometheus. */
 export function addMetrics(app: Api, context: Context): void {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
+  registry.registerMetric(measureBacklog(context));
   const durations = new Histogram({
     name: 'http_request_duration_seconds',
     help: 'Time from a request to the end of its reply',
