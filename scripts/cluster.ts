@@ -8,8 +8,9 @@ import { promisify } from 'node:util';
 
 export interface Cluster {
   url: string;
-  /** Stops the server as a crash would, and starts it again. */
-  crashAndRestart(): Promise<void>;
+  /** Stops the server with no checkpoint, as a crash would. */
+  crash(): Promise<unknown>;
+  restart(): Promise<unknown>;
   remove(): Promise<void>;
 }
 
@@ -48,6 +49,7 @@ export async function startCluster(): Promise<Cluster> {
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=200`;
   const control = (...args: string[]): Promise<unknown> =>
     run('pg_ctl', '-w', '-l', 'log', '-o', options, ...args);
+  const crash = (): Promise<unknown> => control('stop', '-m', 'immediate');
 
   await run(
     'initdb',
@@ -60,11 +62,10 @@ export async function startCluster(): Promise<Cluster> {
   await control('start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    async crashAndRestart() {
-      await control('restart', '-m', 'immediate');
-    },
+    crash,
+    restart: () => control('start'),
     async remove() {
-      await control('stop', '-m', 'immediate');
+      await crash();
       rmSync(folder, { recursive: true });
     },
   };

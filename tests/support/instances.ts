@@ -31,6 +31,10 @@ export class Instance {
     return new Client(`${this.url}/v1`, customer.token);
   }
 
+  get exitCode() {
+    return this.#process.exitCode;
+  }
+
   /** Ends it with no chance to clean up, or gracefully with `SIGTERM`. */
   kill(signal: NodeJS.Signals = 'SIGKILL') {
     return end(this.#process, signal);
@@ -43,13 +47,17 @@ async function end(child: ChildProcess, signal: NodeJS.Signals) {
   await once(child, 'exit');
 }
 
-/** Starts the real server with just these settings, on the real clock. It dies with the test. */
-export async function startServer(env: Record<string, string | undefined>) {
+/** Starts the real server with just these settings, on the real clock. It dies with the test, or on `abort`. */
+export async function startServer(
+  env: Record<string, string | undefined>,
+  abort?: AbortSignal,
+) {
   const child = spawn(process.execPath, [COMMAND, 'serve'], {
     env: { PATH: process.env.PATH, PORT: '0', BACKOFFICE_KEY, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   onTestFinished(() => end(child, 'SIGKILL'));
+  abort?.addEventListener('abort', () => child.kill('SIGKILL'));
   const logs: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
@@ -73,20 +81,24 @@ export async function startServer(env: Record<string, string | undefined>) {
 export function startInstance(
   world: World,
   env: Record<string, string | undefined> = {},
+  abort?: AbortSignal,
 ) {
   const { settings } = world.context;
   const { DATABASE_URL, PUBLIC_URL, SECRET, SMTP_URL, MAIL_FROM } = settings;
-  return startServer({
-    DATA_DIR: 'memory',
-    DATABASE_URL,
-    PUBLIC_URL,
-    SECRET,
-    SMTP_URL,
-    MAIL_FROM,
-    WEBPAY_URL: settings.WEBPAY_URL,
-    WEBPAY_MERCHANTS: JSON.stringify(
-      Object.fromEntries(settings.WEBPAY_MERCHANTS ?? []),
-    ),
-    ...env,
-  });
+  return startServer(
+    {
+      DATA_DIR: 'memory',
+      DATABASE_URL,
+      PUBLIC_URL,
+      SECRET,
+      SMTP_URL,
+      MAIL_FROM,
+      WEBPAY_URL: settings.WEBPAY_URL,
+      WEBPAY_MERCHANTS: JSON.stringify(
+        Object.fromEntries(settings.WEBPAY_MERCHANTS ?? []),
+      ),
+      ...env,
+    },
+    abort,
+  );
 }
