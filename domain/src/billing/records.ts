@@ -11,7 +11,7 @@ import {
 } from '../core/fields';
 import { formatPesos, sum } from '../core/numbers';
 
-export const MAX_BILL_LINES = 500;
+const MAX_BILL_LINES = 500;
 
 const energy = z.number().min(0).max(1e12);
 

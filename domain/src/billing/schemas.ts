@@ -34,7 +34,6 @@ const findingCode = z.enum([
   'LINE_MISMATCH',
   'VAT_MISMATCH',
 ]);
-export type FindingCode = z.infer<typeof findingCode>;
 
 const finding = z.object({
   code: findingCode,

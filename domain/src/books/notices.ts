@@ -15,7 +15,7 @@ const HISTORY_AFTER_DAYS = 7;
 /** 0 announces a new bill; 1 and 7 are the days after its due date. */
 export type NoticeDay = 0 | (typeof OVERDUE_DAYS)[number];
 
-export function isNewBill(issueDate: string, today: string): boolean {
+function isNewBill(issueDate: string, today: string): boolean {
   return daysBetween(issueDate, today) <= NEW_FOR_DAYS;
 }
 

@@ -9,7 +9,6 @@ export const messageForm = z.object({
   category,
   body: text(MIN_MESSAGE_LENGTH, MAX_MESSAGE_LENGTH),
 });
-export type MessageForm = z.infer<typeof messageForm>;
 
 export const messageRequest = messageForm.extend({
   id: uuid,

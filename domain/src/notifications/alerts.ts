@@ -1,7 +1,7 @@
 import type { Notification } from './schemas';
 
 /** Android drops an app's newer notifications once a few dozen are in the tray. */
-export const MAX_ALERTS_AT_ONCE = 20;
+const MAX_ALERTS_AT_ONCE = 20;
 
 function alertOfThread(newestFirst: Notification[]): Notification | undefined {
   const latest = newestFirst[0]!;

@@ -7,7 +7,7 @@ import type { Notification } from './schemas';
 const HOURS_AHEAD = [24, 2] as const;
 
 /** iOS keeps 64 scheduled notifications an app, and notifee on Android 50. */
-export const MAX_REMINDERS = 50;
+const MAX_REMINDERS = 50;
 
 export interface Reminder<Service> extends CutHours {
   service: Service;

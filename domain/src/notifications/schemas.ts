@@ -5,7 +5,7 @@ import { NOTIFICATION_TYPES, type NoticeKind, TYPE_OF } from './facts';
 
 const notificationType = z.enum(NOTIFICATION_TYPES);
 
-export const notificationId = z
+const notificationId = z
   .string()
   .regex(/^\d{1,15}$/, 'must be the id of a notification');
 

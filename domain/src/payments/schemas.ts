@@ -3,12 +3,11 @@ import { date, instant, pesos, recordId, text } from '../core/fields';
 import { pageQuery } from '../core/lists';
 import { PAYMENT_STATES, REJECTIONS } from './states';
 
-export const MAX_BILLS_PER_PAYMENT = 500;
+const MAX_BILLS_PER_PAYMENT = 500;
 
 export const paymentRequest = z.object({
   billIds: z.array(recordId).min(1).max(MAX_BILLS_PER_PAYMENT),
 });
-export type PaymentRequest = z.infer<typeof paymentRequest>;
 
 export const paymentsQuery = pageQuery.extend({
   settled: z

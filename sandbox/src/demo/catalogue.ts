@@ -4,7 +4,7 @@ import type {
   ServiceRecord,
 } from '@electricity-bill/domain/services/schemas';
 
-export const DEMO_HOLDER = '11.111.111-1';
+const DEMO_HOLDER = '11.111.111-1';
 
 /** Invented companies. */
 export const DEMO_COMPANIES: CompanyRecord[] = [

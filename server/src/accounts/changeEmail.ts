@@ -6,6 +6,7 @@ import { Refusal } from '@electricity-bill/domain/core/errors';
 import { DAY } from '@electricity-bill/domain/core/time';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../infra/context';
+import { isUniqueViolation } from '../infra/database/sql';
 import { nextPosition } from '../infra/feed';
 import { sendCode, withCode } from './codes';
 import { emailChangedLetter, newEmailLetter } from './letters';
@@ -14,7 +15,6 @@ import { users } from './tables';
 import { getUser } from './users';
 
 const WARNING_LIFETIME = 7 * DAY;
-const UNIQUE_VIOLATION = '23505';
 
 export const emailChangePurpose = (userId: number): string =>
   `change-email:${userId}`;
@@ -50,8 +50,8 @@ export async function changeEmail(
         .update(users)
         .set({ email, contactChangedAt: now, position: nextPosition })
         .where(eq(users.id, userId))
-        .catch((error: { cause?: { code?: string } }) => {
-          if (error.cause?.code !== UNIQUE_VIOLATION) throw error;
+        .catch((error: unknown) => {
+          if (!isUniqueViolation(error)) throw error;
           throw new Refusal(
             'EMAIL_TAKEN',
             'That email belongs to another account.',

@@ -7,7 +7,7 @@ export const BACK_OFFICE_SETTINGS: SettingsHelp = {
 };
 
 /** A titled, aligned list in the style of the rest of `--help`. */
-export function helpList(title: string, items: Record<string, string>): string {
+function helpList(title: string, items: Record<string, string>): string {
   const width = Math.max(...Object.keys(items).map(name => name.length));
   const lines = Object.entries(items).map(
     ([name, text]) => `  ${name.padEnd(width)}  ${text}`,

@@ -2,7 +2,7 @@ import { Refusal } from '@electricity-bill/domain/core/errors';
 import type { Page } from '@electricity-bill/domain/core/lists';
 import type * as z from 'zod';
 
-export function writeCursor(key: unknown): string {
+function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 

@@ -17,7 +17,7 @@ const isoIfAny = (instant: number | null): string | undefined =>
   instant === null ? undefined : toIso(instant);
 
 /** What everyone who shares the service may see. */
-export function presentCardPayment(row: CardPayment): Payment {
+function presentCardPayment(row: CardPayment): Payment {
   const { id, serviceNumber, billIds, items, amountClp, state } = row;
   return {
     id,

@@ -14,7 +14,7 @@ import type { Row } from './rows';
  * Records wait until this many more have begun. That is how far apart a bill's rows may lie,
  * and how far ahead a later cell can settle an ambiguous one, in memory that does not grow.
  */
-export const LOOK_AHEAD = 5000;
+const LOOK_AHEAD = 5000;
 
 /** The rows of one record, and the first thing found wrong with them. */
 interface Group {
