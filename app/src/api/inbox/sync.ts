@@ -75,7 +75,12 @@ async function pull(inbox: Inbox): Promise<void> {
     syncedAt: Date.now(),
   });
   if (!inbox.open) return;
-  refreshAfter(fresh);
+  // A cut published between reading the services and the first sync would otherwise go unseen.
+  refreshAfter(
+    before.checkpoint === undefined
+      ? items.filter(item => item.interruptionId)
+      : fresh,
+  );
   if (changedElsewhere) await pull(inbox);
 }
 
