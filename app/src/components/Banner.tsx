@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLargeText } from '../hooks/useLargeText';
 import { useColours } from '../theme/theme';
 import { RADIUS, SPACE, type Tone } from '../theme/tokens';
 import { Button } from './Button';
@@ -18,8 +20,9 @@ const ICONS: Record<Tone, IconName> = {
 interface Props {
   message: string;
   title?: string;
-  /** A `danger` banner is read out as soon as it appears. */
   tone?: Tone;
+  /** Read out as soon as it appears, as a `danger` banner is unless told otherwise. */
+  announced?: boolean;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
 }
@@ -28,17 +31,19 @@ export function Banner({
   message,
   title,
   tone = 'primary',
+  announced = tone === 'danger',
   icon = ICONS[tone],
   action,
 }: Props): ReactNode {
   const backgroundColor = useColours()[`${tone}Tint`];
+  const showsIcon = !useLargeText();
+  useAnnouncement(announced ? message : undefined, { atOnce: true });
   return (
     <Inline
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={announced ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor }]}
     >
-      <Icon name={icon} size={20} colour={tone} />
+      {showsIcon && <Icon name={icon} size={20} colour={tone} />}
       <Column grow gap="none">
         {title ? (
           <Text variant="label" colour={tone}>

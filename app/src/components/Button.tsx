@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { useColours } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export function Button({
   style,
 }: Props): ReactNode {
   const colours = useColours();
+  const showsIcon = !useLargeText();
   const ink = variant === 'filled' ? 'onPrimary' : tone;
   const look = {
     filled: { backgroundColor: colours[tone] },
@@ -52,7 +54,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} size={20} colour={ink} />
+        icon && showsIcon && <Icon name={icon} size={20} colour={ink} />
       )}
       <Text
         variant={variant === 'plain' ? 'label' : 'strong'}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SHADOW, SPACE } from '../theme/tokens';
 import { Inline } from './layout';
@@ -57,16 +58,25 @@ export function ListCard({
   children,
 }: ListCardProps): ReactNode {
   const styles = useStyles();
+  const stacked = useLargeText();
+  const body = [styles.listBody, !stacked && styles.beside];
   return (
-    <View testID={testID} style={[styles.card, styles.list, style]}>
+    <View
+      testID={testID}
+      style={[styles.card, styles.list, !stacked && styles.row, style]}
+    >
       {onPress ? (
-        <Touchable aria-label={label} onPress={onPress} style={styles.listBody}>
+        <Touchable aria-label={label} onPress={onPress} style={body}>
           {children}
         </Touchable>
       ) : (
-        <View style={styles.listBody}>{children}</View>
+        <View style={body}>{children}</View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={stacked ? styles.actionBelow : styles.action}>
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -74,11 +84,10 @@ export function ListCard({
 const useStyles = themedStyles(colours => ({
   card: { backgroundColor: colours.card, boxShadow: SHADOW },
   section: { borderRadius: RADIUS.section, padding: SPACE.xl, gap: SPACE.m },
-  list: {
-    borderRadius: RADIUS.listCard,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  listBody: { flex: 1, padding: SPACE.l, gap: SPACE.s },
+  list: { borderRadius: RADIUS.listCard },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1 },
+  listBody: { padding: SPACE.l, gap: SPACE.s },
   action: { paddingRight: SPACE.m },
+  actionBelow: { alignItems: 'flex-end', padding: SPACE.m, paddingTop: 0 },
 }));

@@ -1,3 +1,4 @@
+import { formatNumber } from '@electricity-bill/domain/core/numbers';
 import { useId, useState, type ReactNode } from 'react';
 import {
   useController,
@@ -6,6 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { commonStrings } from '../i18n/common';
 import { useStrings } from '../i18n/strings';
 import { scalable } from '../platform/textScale';
@@ -71,6 +73,7 @@ export function Field<Typed extends FieldValues, Parsed>({
   const note = problem ?? hint;
   const value: string = field.value ?? '';
   const used = value.trim().length;
+  useAnnouncement(problem);
 
   return (
     <Column gap="xs">
@@ -111,7 +114,7 @@ export function Field<Typed extends FieldValues, Parsed>({
               key={note}
               id={noteId}
               role={problem ? 'alert' : undefined}
-              aria-live={problem ? 'assertive' : undefined}
+
               variant="small"
               colour={problem ? 'danger' : 'secondary'}
             >
@@ -125,7 +128,7 @@ export function Field<Typed extends FieldValues, Parsed>({
               colour={used > countTo ? 'danger' : 'secondary'}
               style={styles.count}
             >
-              {`${used}/${countTo}`}
+              {`${formatNumber(used)}/${formatNumber(countTo)}`}
             </Text>
           ) : null}
         </Inline>

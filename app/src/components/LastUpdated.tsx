@@ -64,6 +64,7 @@ export function LastUpdated({ query, timeZone }: Props): ReactNode {
 const styles = StyleSheet.create({
   // The target stays thumb-sized by reaching into the gaps above and below.
   line: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTextScale } from '../platform/textScale';
+import { useLargeText } from '../hooks/useLargeText';
 import type { Tone } from '../theme/tokens';
 import { ListCard } from './Card';
 import { Icon, IconCircle, type IconName } from './Icon';
@@ -21,8 +21,7 @@ export function MenuRow({
   tone,
   onPress,
 }: Props): ReactNode {
-  // Large text needs the icon's room.
-  const showsIcon = useTextScale() < 1.5;
+  const showsIcon = !useLargeText();
   return (
     <ListCard onPress={onPress}>
       <Inline>

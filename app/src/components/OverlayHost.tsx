@@ -17,7 +17,7 @@ const TOAST_LOOK: ToastConfig = {
   banner: ({ isVisible, props }) =>
     isVisible && (
       <View role="status" style={styles.toast}>
-        <Banner message={props.message} tone={props.tone} />
+        <Banner message={props.message} tone={props.tone} announced={false} />
       </View>
     ),
 };

@@ -13,6 +13,7 @@ import {
   type RefreshControlProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOnline } from '../hooks/useOnline';
 import { useRevealFocusedField } from '../hooks/useRevealFocusedField';
 import { commonStrings } from '../i18n/common';
@@ -65,9 +66,12 @@ export function useRefreshControl(
 function OfflineStrip(): ReactNode {
   const t = useStrings(commonStrings);
   const styles = useStyles();
-  if (useOnline()) return null;
+  const online = useOnline();
+  const inFront = useNavigation().isFocused();
+  useAnnouncement(!online && inFront ? t('offline') : undefined);
+  if (online) return null;
   return (
-    <Inline role="status" aria-live="polite" gap="s" style={styles.offline}>
+    <Inline role="status" gap="s" style={styles.offline}>
       <Icon name="cloud-off-outline" size={16} colour="warning" />
       <Text variant="tag" colour="warning">
         {t('offline')}
@@ -105,7 +109,7 @@ export function Page({
   // The tab bar keeps clear of the home bar itself.
   const paddingBottom = useNavigation().getState()?.type === 'tab' ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView testID="page" behavior="padding" style={styles.page}>
       <View style={[header && styles.bar, { height: top }]} />
       <Column
         grow

@@ -10,7 +10,7 @@ interface Props {
   colour?: Colour;
 }
 
-/** A grey label and its value. The value drops to its own line when both do not fit. */
+/** A grey label and its value. The value drops under the label when both do not fit. */
 export function Row({
   label,
   value,
@@ -19,11 +19,11 @@ export function Row({
 }: Props & { note?: string }): ReactNode {
   return (
     <View accessible>
-      <Inline spread>
+      <Inline spread style={styles.pair}>
         <Text variant="small" colour="secondary">
           {label}
         </Text>
-        <Text variant="label" colour={colour} style={styles.value}>
+        <Text variant="label" colour={colour}>
           {value}
         </Text>
       </Inline>
@@ -52,5 +52,6 @@ export function TotalRow({ label, value, colour }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  pair: { rowGap: 0 },
   value: { marginLeft: 'auto', textAlign: 'right' },
 });

@@ -22,6 +22,12 @@ interface Props {
   variant?: 'title' | 'field';
 }
 
+/** A long name shrinks, so that it does not push Pay off Home's first screen. */
+function titleSize({ length }: string): 'title' | 'heading' | 'strong' {
+  if (length > 40) return 'strong';
+  return length > 18 ? 'heading' : 'title';
+}
+
 export function ServicePicker({
   service,
   onChange = selectService,
@@ -41,13 +47,7 @@ export function ServicePicker({
         style={[styles.picker, !isTitle && styles.field]}
       >
         <Column grow gap="none">
-          <Text
-            variant={
-              isTitle ? (name.length > 18 ? 'heading' : 'title') : 'strong'
-            }
-          >
-            {name}
-          </Text>
+          <Text variant={isTitle ? titleSize(name) : 'strong'}>{name}</Text>
           <Text
             variant="small"
             colour="secondary"

@@ -28,7 +28,11 @@ function Problem(): ReactNode {
   const toast = useOverlays(overlays => overlays.toast);
   const [earlier] = useState(toast);
   if (!toast || toast === earlier || toast.tone === 'good') return null;
-  return <Banner {...toast} />;
+  return (
+    <View role="alert">
+      <Banner {...toast} announced={false} />
+    </View>
+  );
 }
 
 /** A modal panel at the foot of the screen. It is open while it is rendered. */

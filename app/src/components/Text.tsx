@@ -11,7 +11,7 @@ import type { Colour } from '../theme/tokens';
 
 /** Text that starts large grows less, so that an amount or a word still fits one line. */
 const MAX_SCALE: Record<string, number> = {
-  figure: 1.25,
+  figure: 1.15,
   title: 1.5,
   heading: 1.8,
 };

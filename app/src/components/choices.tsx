@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -15,15 +16,16 @@ interface Wording {
 }
 
 function Words({ label, description, badge }: Wording): ReactNode {
+  const styles = useStyles();
   return (
-    <Column grow gap="none">
+    <Column gap="none" style={styles.words}>
       <Text variant="strong">{label}</Text>
       {description ? (
         <Text variant="small" colour="secondary">
           {description}
         </Text>
       ) : null}
-      {badge}
+      {badge ? <View style={styles.badge}>{badge}</View> : null}
     </Column>
   );
 }
@@ -49,6 +51,7 @@ export function Choice<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const showsIcons = !useLargeText();
   return (
     <Column role="radiogroup" aria-label={label} gap="s">
       {options.map(option => {
@@ -62,7 +65,9 @@ export function Choice<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.row, styles.option, checked && styles.chosen]}
           >
-            {option.icon && <Icon name={option.icon} colour={colour} />}
+            {option.icon && showsIcons && (
+              <Icon name={option.icon} colour={colour} />
+            )}
             <Words {...option} />
             <Icon
               name={checked ? 'radiobox-marked' : 'radiobox-blank'}
@@ -116,13 +121,14 @@ export function Switch({
   ...words
 }: ToggleProps): ReactNode {
   const styles = useStyles();
+  const stacked = useLargeText();
   return (
     <Touchable
       role="switch"
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={styles.row}
+      style={stacked ? styles.stacked : styles.row}
     >
       <Words {...words} />
       <View
@@ -140,6 +146,9 @@ export function Switch({
 
 const useStyles = themedStyles(colours => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  badge: { marginTop: SPACE.xs },
+  stacked: { alignItems: 'flex-start', gap: SPACE.xs },
   option: {
     padding: SPACE.m,
     borderWidth: 1,

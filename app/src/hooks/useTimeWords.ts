@@ -19,6 +19,8 @@ export interface TimeWords {
   now: number;
   /** `18:05` */
   moment(instant: string): string;
+  /** `Hoy, 18:05`, for a list in which the others have a date. */
+  dated(instant: string): string;
   /** `a las 18:05` */
   at(instant: string): string;
   /** `Martes 12 ene, 09:00` */
@@ -45,10 +47,16 @@ export function useTimeWords(timeZone: TimeZone): TimeWords {
     return `${day}, ${timeOf(instant)}`;
   }
 
+  const moment = (instant: string): string =>
+    formatMoment(Date.parse(instant), now, timeZone, language);
+
   return {
     now,
-    moment: instant =>
-      formatMoment(Date.parse(instant), now, timeZone, language),
+    moment,
+    dated: instant =>
+      dateOf(instant) === localDate(now, timeZone)
+        ? capitalise(dayAndTime(instant))
+        : moment(instant),
     at: instant => formatAt(Date.parse(instant), now, timeZone, language),
     dayAndTime: instant => capitalise(dayAndTime(instant)),
     hours(startsAt, endsAt) {

@@ -24,7 +24,8 @@ export const billStrings = defineStrings('bills', {
     noCharge: 'Sin cobro',
     estimated: 'Estimada',
     dueOn: 'Vence el {{date}}',
-    dueDateWas: 'Vencimiento {{date}}',
+    settledDue: 'Vencimiento {{date}}',
+    wasDueOn: 'Venció el {{date}}',
     remaining: 'Falta {{amount}}',
 
     previousBill: 'Boleta anterior',
@@ -93,7 +94,8 @@ export const billStrings = defineStrings('bills', {
     noCharge: 'No charge',
     estimated: 'Estimated',
     dueOn: 'Due {{date}}',
-    dueDateWas: 'Was due {{date}}',
+    settledDue: 'Due date {{date}}',
+    wasDueOn: 'Was due {{date}}',
     remaining: '{{amount}} left',
 
     previousBill: 'Previous bill',

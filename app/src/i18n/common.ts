@@ -26,7 +26,7 @@ export const commonStrings = defineStrings('common', {
     discardMessage: 'Si sales ahora, no se guardará.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
-    service: 'Servicio',
+
     serviceNumber: 'N.º {{number}}',
     yourServices: 'Tus servicios',
     changeService: 'Cambiar de servicio',
@@ -67,7 +67,7 @@ export const commonStrings = defineStrings('common', {
     discardMessage: 'If you leave now, it will not be saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
-    service: 'Service',
+
     serviceNumber: 'No. {{number}}',
     yourServices: 'Your services',
     changeService: 'Change service',

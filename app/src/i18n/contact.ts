@@ -4,7 +4,7 @@ export const contactStrings = defineStrings('contact', {
   es: {
     title: 'Contacto',
     write: 'Escríbenos',
-    subject: 'Tema',
+    subject: 'Asunto',
     billing: 'Boletas y pagos',
     supply: 'Suministro',
     data: 'Mis datos',
@@ -13,7 +13,7 @@ export const contactStrings = defineStrings('contact', {
     bodyInvalid: 'Escribe entre {{min}} y {{max}} caracteres.',
     send: 'Enviar mensaje',
     sentTitle: 'Mensaje enviado',
-    sent: 'La compañía te responderá al correo o al teléfono de tu perfil.',
+    sent: 'La empresa te responderá al correo o al teléfono de tu perfil.',
     queuedTitle: 'Mensaje en cola',
     writeAnother: 'Escribir otro mensaje',
   },

@@ -14,6 +14,7 @@ export const payStrings = defineStrings('pay', {
     cardNote:
       'Pagarás con tarjeta en Webpay. No vemos ni guardamos los datos de tu tarjeta.',
     offline: 'Necesitas conexión para pagar.',
+    offlineHelp: 'Tus boletas aparecerán aquí apenas vuelva la señal.',
     nothingTitle: 'Estás al día',
     nothingMessage: 'Este servicio no tiene boletas por pagar.',
     ownUnfinished:
@@ -77,6 +78,7 @@ export const payStrings = defineStrings('pay', {
     cardNote:
       'You will pay by card on Webpay. We neither see nor keep your card details.',
     offline: 'You need a connection to pay.',
+    offlineHelp: 'Your bills will appear here as soon as the signal is back.',
     nothingTitle: 'You are up to date',
     nothingMessage: 'This service has no bills to pay.',
     ownUnfinished:

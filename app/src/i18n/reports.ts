@@ -49,9 +49,9 @@ export const reportStrings = defineStrings('reports', {
     ticket: 'Ticket {{ticket}}',
     photoCount_one: '{{count}} foto',
     photoCount_other: '{{count}} fotos',
-    photosToSend_one: 'Ya avisamos a la compañía. Falta enviar {{count}} foto.',
+    photosToSend_one: 'Ya avisamos a la empresa. Falta enviar {{count}} foto.',
     photosToSend_other:
-      'Ya avisamos a la compañía. Falta enviar {{count}} fotos.',
+      'Ya avisamos a la empresa. Falta enviar {{count}} fotos.',
     photoRefused: 'Una foto no se pudo enviar.',
     metOpenTicket: 'Este servicio ya tenía abierto el ticket {{ticket}}.',
     sendAsIncident: 'Enviar como incidente',

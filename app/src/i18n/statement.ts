@@ -17,7 +17,7 @@ export const statementStrings = defineStrings('statement', {
     reversal: 'Pago reversado · {{method}}',
     paid: 'Pagado',
     reversed: 'Reversado',
-    order: 'Orden',
+    order: 'N.º de orden',
     authCode: 'Código de autorización',
     noEntriesTitle: 'Aún no hay movimientos',
     noEntriesMessage: 'Aquí verás tus boletas y pagos, con el saldo.',
@@ -40,7 +40,7 @@ export const statementStrings = defineStrings('statement', {
     reversal: 'Reversed payment · {{method}}',
     paid: 'Paid',
     reversed: 'Reversed',
-    order: 'Order',
+    order: 'Order number',
     authCode: 'Authorisation code',
     noEntriesTitle: 'No activity yet',
     noEntriesMessage:

@@ -42,7 +42,7 @@ export const supplyStrings = defineStrings('supply', {
     calendarNote: 'El horario puede cambiar. Revísalo en la app.',
     noCalendar: 'No encontramos un calendario en este equipo.',
     updates: 'Actualizaciones',
-    showAll: 'Ver las {{count}}',
+    showAll: 'Ver todas ({{count}})',
     showFewer: 'Ver menos',
     announced: 'Corte anunciado',
     updated: 'Información actualizada',
@@ -75,7 +75,7 @@ export const supplyStrings = defineStrings('supply', {
   en: {
     mayHaveChanged: 'It may have changed since.',
     noPower: 'No power? Report it',
-    stillNoPower: 'Still without power? Report it',
+    stillNoPower: 'Still no power? Report it',
     reportAnyway: 'Report my outage',
     call: 'Call {{number}}',
     yourReport: 'Outage report',

@@ -7,6 +7,7 @@ import { Banner } from '../components/Banner';
 import { IconButton } from '../components/IconButton';
 import { Column, Inline } from '../components/layout';
 import { Text } from '../components/Text';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { commonStrings } from '../i18n/common';
 import { payStrings } from '../i18n/pay';
 import { useStrings } from '../i18n/strings';
@@ -29,6 +30,7 @@ interface Props {
 
 export function GatewayPage({ url, onClose }: Props): ReactNode {
   const t = useStrings(payStrings);
+  const reducedMotion = useReducedMotion();
   const common = useStrings(commonStrings);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -43,7 +45,7 @@ export function GatewayPage({ url, onClose }: Props): ReactNode {
 
   return (
     <Modal
-      animationType="slide"
+      animationType={reducedMotion ? 'none' : 'slide'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={() => onClose()}

@@ -11,6 +11,7 @@ import { Inline } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { billStrings } from '../../i18n/bills';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
@@ -36,11 +37,15 @@ function Title({ bill, newer }: OpenBill): ReactNode {
     },
     { icon: 'arrow-right', label: t('nextBill'), billId: newer.at(-1)?.id },
   ] as const;
+  const title = capitalise(formatPeriod(bill.period, language));
+  useAnnouncement(title);
   return (
     <Inline spread gap="s">
-      <Text variant="title" level={1} aria-live="polite">
-        {capitalise(formatPeriod(bill.period, language))}
-      </Text>
+      <Inline role="status">
+        <Text variant="title" level={1}>
+          {title}
+        </Text>
+      </Inline>
       {steps.some(step => step.billId) && (
         <Inline gap="xs">
           {steps.map(({ billId, ...button }) => (

@@ -31,7 +31,8 @@ export const BillRow = memo(
     } = bill;
     const period = formatPeriod(bill.period, language);
     const amount = formatPesos(amountClp);
-    const due = t(dueDate < today ? 'dueDateWas' : 'dueOn', {
+    const unpaidDue = dueDate < today ? 'wasDueOn' : 'dueOn';
+    const due = t(remainingClp > 0 ? unpaidDue : 'settledDue', {
       date: formatDayMonth(dueDate, language),
     });
     const estimated = bill.readingKind === 'estimated' && t('estimated');

@@ -44,12 +44,17 @@ function WithListedBill({
 export function WithBill({
   serviceNumber,
   ...rest
-}: Props & { serviceNumber: string }): ReactNode {
+}: Props & {
+  /** A link can come without it. */
+  serviceNumber?: string;
+}): ReactNode {
   const service = useService(serviceNumber);
   if (service) return <WithListedBill service={service} {...rest} />;
   return (
     <Page>
-      <WithService serviceNumber={serviceNumber}>{() => null}</WithService>
+      <WithService serviceNumber={serviceNumber ?? 'none'}>
+        {() => null}
+      </WithService>
     </Page>
   );
 }

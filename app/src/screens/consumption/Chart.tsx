@@ -16,7 +16,9 @@ function Key({ kind, value }: { kind: MarkKind; value?: string }): ReactNode {
   const t = useStrings(consumptionStrings);
   return (
     <Inline accessible gap="s" testID={kind}>
-      <LegendMark kind={kind} />
+      <View>
+        <LegendMark kind={kind} />
+      </View>
       <Text variant="small" colour="secondary">
         {t(kind)}
         {value && ': '}

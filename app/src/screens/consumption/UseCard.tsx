@@ -5,6 +5,7 @@ import { SectionCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Column, Divider, Inline } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   consumptionStrings,
   describePeriod,
@@ -29,6 +30,9 @@ export function UseCard({
   const index = found < 0 ? last : found;
   const select = (next: number): void => setPicked(periods[next]?.period);
   const shown = periods[index]!;
+  useAnnouncement(
+    `${describePeriod(shown, language)}: ${describeUse(shown.kwh)}`,
+  );
   return (
     <SectionCard>
       <Inline gap="xs">
@@ -38,7 +42,7 @@ export function UseCard({
           disabled={index === 0}
           onPress={() => select(index - 1)}
         />
-        <Column accessible grow gap="none" aria-live="polite" testID="picked">
+        <Column accessible grow gap="none" role="status" testID="picked">
           <Text variant="small" colour="secondary" centred>
             {describePeriod(shown, language)}
           </Text>

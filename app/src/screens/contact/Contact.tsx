@@ -20,6 +20,7 @@ import { ServicePicker } from '../../components/ServicePicker';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { WithService } from '../../components/WithService';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDraft';
 import { useQueue } from '../../hooks/useQueue';
@@ -82,6 +83,9 @@ export default function Contact({
     if (pending?.refusal) setSubmittedId(undefined);
   }, [pending]);
 
+  const outcome = t(pending ? 'queuedTitle' : 'sentTitle');
+  useAnnouncement(submittedId && outcome);
+
   const submit = handleSubmit(async form => {
     try {
       setSubmittedId(
@@ -111,11 +115,11 @@ export default function Contact({
     >
       {service ? <CallRow number={service.callCentre} /> : <CallCentreButton />}
       {submittedId ? (
-        <Column aria-live="polite">
+        <Column role="status">
           <EmptyState
             icon={pending ? 'clock-outline' : 'check'}
             tone={pending ? 'warning' : 'good'}
-            title={t(pending ? 'queuedTitle' : 'sentTitle')}
+            title={outcome}
             message={pending ? queue('willSend') : t('sent')}
             action={{
               label: t('writeAnother'),

@@ -12,6 +12,7 @@ import { Column, Inline } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useService } from '../../hooks/useServices';
 import { useLanguage } from '../../i18n/language';
@@ -64,6 +65,7 @@ export function NoticeCard({ notice, superseded }: Props): ReactNode {
     service?.timeZone ?? DEFAULT_TIME_ZONE,
     useLanguage(),
   );
+  const showsIcon = !useLargeText();
   const opens = Boolean(target && service);
   const open = (): void => {
     if (!read) markRead(id);
@@ -73,11 +75,13 @@ export function NoticeCard({ notice, superseded }: Props): ReactNode {
   const content = (
     <Column gap="s">
       <Inline>
-        <IconCircle
-          name={icon}
-          size={40}
-          tone={superseded ? 'secondary' : tone}
-        />
+        {showsIcon && (
+          <IconCircle
+            name={icon}
+            size={40}
+            tone={superseded ? 'secondary' : tone}
+          />
+        )}
         <Column grow gap="none">
           <Text variant={read ? 'body' : 'strong'}>{headline(notice)}</Text>
           <Text variant="caption" colour="secondary">

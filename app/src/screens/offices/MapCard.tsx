@@ -66,6 +66,6 @@ const useStyles = themedStyles(colours => ({
     height: 260,
     overflow: 'hidden',
     borderRadius: RADIUS.section,
-    backgroundColor: colours.primaryTint,
+    backgroundColor: colours.secondaryTint,
   },
 }));

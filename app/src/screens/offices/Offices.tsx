@@ -59,15 +59,29 @@ function OfficeRow({
 function Directory({
   offices,
   from,
+  denied,
 }: {
   offices: Office[];
   from?: Point;
+  denied: boolean;
 }): ReactNode {
+  const t = useStrings(officeStrings);
+  const common = useStrings(commonStrings);
   const [chosen, setChosen] = useState<Office>();
   const listed = useMemo(() => orderOffices(offices, from), [offices, from]);
   return (
     <Column>
       <MapCard offices={listed} from={from} onSelect={setChosen} />
+      {denied && (
+        <Banner
+          icon="map-marker-off-outline"
+          message={t('allowLocation')}
+          action={{
+            label: common('openSettings'),
+            onPress: openPermissionSettings,
+          }}
+        />
+      )}
       {listed.map(office => (
         <OfficeRow
           key={office.id}
@@ -105,7 +119,7 @@ export default function Offices(): ReactNode {
       <Loaded query={offices}>
         {all =>
           all.length > 0 ? (
-            <Directory offices={all} from={from} />
+            <Directory offices={all} from={from} denied={place === 'denied'} />
           ) : (
             <EmptyState
               icon="map-marker-outline"
@@ -119,16 +133,6 @@ export default function Offices(): ReactNode {
           )
         }
       </Loaded>
-      {place === 'denied' && (
-        <Banner
-          icon="map-marker-off-outline"
-          message={t('allowLocation')}
-          action={{
-            label: common('openSettings'),
-            onPress: openPermissionSettings,
-          }}
-        />
-      )}
     </Page>
   );
 }

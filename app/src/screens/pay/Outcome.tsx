@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { IconCircle, type IconName } from '../../components/Icon';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { payStrings } from '../../i18n/pay';
 import { useStrings } from '../../i18n/strings';
 import type { Tone } from '../../theme/tokens';
@@ -49,14 +50,16 @@ function explain({ payment, atGateway, timeZone }: Props): string {
 export function Outcome(props: Props): ReactNode {
   const t = useStrings(payStrings);
   const headline = headlineOf(props.payment);
+  const why = explain(props);
+  useAnnouncement(`${t(headline)}. ${why}`, { atOnce: true });
   return (
-    <Column role="status" aria-live="polite" gap="s" style={styles.outcome}>
+    <Column role="status" gap="s" style={styles.outcome}>
       <IconCircle size={80} {...LOOKS[headline]} />
       <Text variant="title" level={1} centred>
         {t(headline)}
       </Text>
       <Text colour="secondary" centred>
-        {explain(props)}
+        {why}
       </Text>
     </Column>
   );

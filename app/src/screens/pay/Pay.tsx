@@ -20,7 +20,8 @@ import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/useOnline';
-import { useService } from '../../hooks/useServices';
+import { useServiceParam } from '../../hooks/useServiceParam';
+import { useSelectedService, useService } from '../../hooks/useServices';
 import { errorMessage } from '../../i18n/errors';
 import { payStrings } from '../../i18n/pay';
 import { useStrings } from '../../i18n/strings';
@@ -40,10 +41,13 @@ function preselect(payables: Payable[], billId?: string): string[] {
 }
 
 export default function Pay({ route }: ScreenProps<'Pay'>): ReactNode {
-  const { serviceNumber, billId } = route.params;
+  // A link can come with no params.
+  const selected = useSelectedService()?.serviceNumber ?? '';
+  const { serviceNumber = selected, billId } = route.params ?? {};
   const t = useStrings(payStrings);
   const navigation = useNavigation();
   const service = useService(serviceNumber);
+  useServiceParam(route.params);
   const online = useOnline();
   const query = useQuery(payablesQuery(serviceNumber));
   const [ticked, setTicked] = useState<string[]>();
@@ -136,7 +140,12 @@ export default function Pay({ route }: ScreenProps<'Pay'>): ReactNode {
       onRefresh={query.refetch}
     >
       {!online && !query.data ? (
-        <Banner tone="danger" message={t('offline')} />
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="warning"
+          title={t('offline')}
+          message={t('offlineHelp')}
+        />
       ) : (
         <Loaded query={query}>{content}</Loaded>
       )}

@@ -6,6 +6,7 @@ import { markResultSeen, paymentQuery } from '../../api/payments';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
+import { useServiceParam } from '../../hooks/useServiceParam';
 import { useService } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { GatewayPage } from '../../platform/GatewayPage';
@@ -17,10 +18,12 @@ import { ResultActions } from './ResultActions';
 export default function PayResult({
   route,
 }: ScreenProps<'PayResult'>): ReactNode {
-  const { paymentId } = route.params;
+  // A link can come with no params, and then leads to "not found".
+  const paymentId = route.params?.paymentId ?? 'none';
   const query = useQuery(paymentQuery(paymentId));
   const { data: payment, refetch } = query;
   const service = useService(payment?.serviceNumber);
+  useServiceParam(payment);
   const timeZone = service?.timeZone ?? DEFAULT_TIME_ZONE;
   const atGateway = useGatewayVisit().paymentId === paymentId;
   const finished = payment !== undefined && !isUnfinished(payment.state);

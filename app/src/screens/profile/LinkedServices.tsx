@@ -5,6 +5,7 @@ import {
   type LinkedService,
 } from '@electricity-bill/domain/services/schemas';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { removeService, renameService } from '../../api/services';
 import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/Card';
@@ -13,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Inline } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useLargeText } from '../../hooks/useLargeText';
 import { showRefusal, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { accountStrings } from '../../i18n/account';
@@ -67,6 +69,7 @@ function ServiceRow({ service }: { service: LinkedService }): ReactNode {
   const t = useStrings(profileStrings);
   const common = useStrings(commonStrings);
   const [renaming, setRenaming] = useState(false);
+  const stacked = useLargeText();
   const { serviceNumber } = service;
   const name = { service: serviceName(service) };
   const question = {
@@ -75,8 +78,8 @@ function ServiceRow({ service }: { service: LinkedService }): ReactNode {
     confirmLabel: t('removeConfirm'),
   };
   return (
-    <Inline gap="xs">
-      <Column grow gap="none">
+    <Inline wrap gap="xs">
+      <Column gap="none" style={stacked ? styles.line : styles.beside}>
         <Text variant="strong">{name.service}</Text>
         <Text variant="small" colour="secondary">
           {common('serviceNumber', { number: serviceNumber })}
@@ -122,3 +125,8 @@ export function LinkedServices(): ReactNode {
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  beside: { flex: 1 },
+  line: { width: '100%' },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { sendQueue } from '../../api/queue/send';
 import { reportsQuery } from '../../api/reports';
 import { LastUpdated } from '../../components/LastUpdated';
+import { Column } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { EmptyState } from '../../components/states';
@@ -37,10 +38,10 @@ export default function MyReports(): ReactNode {
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <>
+          <Column>
             <PageTitle title={t('myReports')} />
             <LastUpdated query={query} />
-          </>
+          </Column>
         }
         // The queue shows even when the server's list cannot be had.
         ListFooterComponent={

@@ -14,6 +14,8 @@ import { commonStrings } from '../../i18n/common';
 import { reportStrings } from '../../i18n/reports';
 import { useStrings } from '../../i18n/strings';
 
+import { SPACE } from '../../theme/tokens';
+
 export type Fix = Position | 'looking' | 'denied' | 'unavailable';
 
 /** Looks for the phone while the form is in front. Nothing ever waits for it. */
@@ -89,4 +91,6 @@ export function PlaceField({
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', margin: -SPACE.s },
+});

@@ -5,6 +5,7 @@ import { IconCircle } from '../../components/Icon';
 import { Column } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { reportStrings } from '../../i18n/reports';
 import { useStrings } from '../../i18n/strings';
 import { openScreen } from '../../navigation/navigate';
@@ -41,11 +42,12 @@ export function Submitted({
 }): ReactNode {
   const t = useStrings(reportStrings);
   const { title, icon, tone } = OUTCOMES[outcomeOf(report)];
+  useAnnouncement(t(title), { atOnce: true });
   return (
     <Page>
-      <Column style={styles.headline}>
+      <Column role="status" style={styles.headline}>
         <IconCircle name={icon} tone={tone} size={72} />
-        <Text variant="title" level={1} centred aria-live="polite">
+        <Text variant="title" level={1} centred>
           {t(title)}
         </Text>
       </Column>

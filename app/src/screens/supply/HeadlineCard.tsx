@@ -1,6 +1,7 @@
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { call } from '../../components/actions';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { SectionCard } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Column, Inline } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useOnline } from '../../hooks/useOnline';
 import type { SupplyHeadline } from '../../hooks/useSupplyHeadline';
 import { useTimeWords } from '../../hooks/useTimeWords';
@@ -16,7 +18,9 @@ import { useStrings } from '../../i18n/strings';
 import { supplyStrings } from '../../i18n/supply';
 import { headlineStrings } from '../../i18n/supplyHeadline';
 import { openTab } from '../../navigation/navigate';
-import { useTextScale } from '../../platform/textScale';
+
+import { useColours } from '../../theme/theme';
+import { RADIUS, SPACE } from '../../theme/tokens';
 
 interface Props {
   service: LinkedService;
@@ -37,9 +41,13 @@ export function HeadlineCard({
   const common = useStrings(commonStrings);
   const words = useTimeWords(service.timeZone);
   const online = useOnline();
-  const showsIcon = useTextScale() < 1.5;
+  const showsIcon = !useLargeText();
+  const tint = useColours()[`${headline.tone}Tint`];
   const { serviceNumber, callCentre, supply } = service;
   const { answer, stale, underWay } = headline.outlook;
+  // In the dark, when it ends is what the customer came for.
+  const saysWhen = underWay > 0 || answer === 'cutToCome';
+  const asOf = headlines('asOf', { time: words.moment(supply.checkedAt) });
   const invitation =
     underWay > 0
       ? 'reportAnyway'
@@ -48,22 +56,37 @@ export function HeadlineCard({
         : 'noPower';
   return (
     <SectionCard testID="headline">
-      <Inline role="status" gap="l">
-        {showsIcon && (
-          <IconCircle name={headline.icon} tone={headline.tone} size={56} />
-        )}
-        <Column grow gap="none">
-          <Text variant="heading" colour={headline.tone} level={2}>
-            {headline.title}
+      <Column role="status">
+        <Inline>
+          {showsIcon && (
+            <IconCircle name={headline.icon} tone={headline.tone} size={48} />
+          )}
+          <Column grow gap="none">
+            <Text variant="heading" colour={headline.tone} level={2}>
+              {headline.title}
+            </Text>
+            {!saysWhen && <Text>{headline.detail}</Text>}
+          </Column>
+        </Inline>
+        {saysWhen && (
+          <Text
+            variant="strong"
+            centred
+            style={[styles.when, { backgroundColor: tint }]}
+          >
+            {headline.detail}
           </Text>
-          <Text>{headline.detail}</Text>
-        </Column>
-      </Inline>
+        )}
+      </Column>
       {(!online || query.isError || stale) && (
         <Banner
           tone="secondary"
           icon="clock-outline"
-          message={`${headlines('asOf', { time: words.moment(supply.checkedAt) })}. ${t('mayHaveChanged')}`}
+          message={
+            headline.detail === asOf
+              ? t('mayHaveChanged')
+              : `${asOf}. ${t('mayHaveChanged')}`
+          }
           action={
             online
               ? { label: common('refresh'), onPress: query.refetch }
@@ -75,7 +98,7 @@ export function HeadlineCard({
         {!reported && (
           <Button
             label={t(invitation)}
-            variant={underWay > 0 ? 'tinted' : 'filled'}
+            variant={saysWhen ? 'tinted' : 'filled'}
             onPress={() => openTab('Report', { type: 'outage', serviceNumber })}
           />
         )}
@@ -89,3 +112,7 @@ export function HeadlineCard({
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  when: { padding: SPACE.m, borderRadius: RADIUS.control },
+});

@@ -32,7 +32,7 @@ export function History({ service }: { service: LinkedService }): ReactNode {
               shown.map(({ id, kind, cause, startsAt, minutes }) => (
                 <Row
                   key={id}
-                  label={words.moment(startsAt)}
+                  label={words.dated(startsAt)}
                   value={
                     minutes === undefined
                       ? t('endUnconfirmed')

@@ -52,34 +52,31 @@ export function InterruptionCard({
       );
     if (interruption.stage === 'possible')
       return <Pill tone="warning" label={t('unconfirmed')} />;
-    if (phase !== 'cutToCome')
-      return <Pill tone="danger" label={t('underWay')} />;
-    const length = formatDuration(Date.parse(startsAt) - words.now);
     return (
-      <Pill
-        tone="warning"
-        icon="timer-sand"
-        label={t('startsIn', { length })}
-      />
+      phase !== 'cutToCome' && <Pill tone="danger" label={t('underWay')} />
     );
   }
 
   return (
     <SectionCard title={t(kind)} aside={standing()} testID="interruption">
-      {stands(interruption, words.now) && (urgent || moved) && (
-        <Inline wrap gap="s">
-          {urgent && (
-            <Pill tone="danger" icon="alert-outline" label={t('urgent')} />
-          )}
-          {moved && (
-            <Pill
-              tone="primary"
-              icon="calendar-arrow-right"
-              label={t('moved')}
-            />
-          )}
-        </Inline>
-      )}
+      {stands(interruption, words.now) &&
+        (phase === 'cutToCome' || urgent || moved) && (
+          <Inline wrap gap="xs">
+            {phase === 'cutToCome' && (
+              <Pill
+                tone="warning"
+                icon="timer-sand"
+                label={t('startsIn', {
+                  length: formatDuration(Date.parse(startsAt) - words.now),
+                })}
+              />
+            )}
+            {urgent && (
+              <Pill tone="danger" icon="alert-outline" label={t('urgent')} />
+            )}
+            {moved && <Pill tone="primary" label={t('moved')} />}
+          </Inline>
+        )}
       {isFault && phase && <Progress interruption={interruption} />}
       {message && stands(interruption, words.now) ? (
         <Text>{message}</Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { useTextScale } from '../../../platform/textScale';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { SPACE, type Colour } from '../../../theme/tokens';
 
 interface Props {
@@ -21,7 +21,7 @@ export function AmountLine({
   colour,
   strong,
 }: Props): ReactNode {
-  const stacked = useTextScale() >= 1.5;
+  const stacked = useLargeText();
   return (
     <View style={!stacked && styles.row}>
       <Column gap="none" grow={!stacked}>

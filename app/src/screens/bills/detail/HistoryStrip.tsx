@@ -70,6 +70,9 @@ export function HistoryStrip({ bill }: { bill: Bill }): ReactNode {
                   variant={current ? 'tag' : 'caption'}
                   colour={current ? 'primary' : 'secondary'}
                   centred
+                  // Thirteen letters share one line.
+                  allowFontScaling={false}
+                  style={styles.initial}
                 >
                   {monthName(period, language).charAt(0).toUpperCase()}
                 </Text>
@@ -99,6 +102,7 @@ export function HistoryStrip({ bill }: { bill: Bill }): ReactNode {
 }
 
 const useStyles = themedStyles(colours => ({
+  initial: { fontSize: 12, lineHeight: 16 },
   strip: { flexDirection: 'row' },
   slot: {
     height: TALLEST_BAR,
