@@ -1,4 +1,12 @@
-import { button, call, element, live, row, section } from './parts.js';
+import {
+  button,
+  call,
+  callAndResume,
+  element,
+  live,
+  row,
+  section,
+} from './parts.js';
 
 const MINUTE = 60_000;
 const STEPS = {
@@ -15,7 +23,9 @@ const santiago = new Intl.DateTimeFormat('en-GB', {
 });
 
 const setClock = instant =>
-  call('PUT', '/sandbox/clock', { now: new Date(instant).toISOString() });
+  callAndResume('PUT', '/sandbox/clock', {
+    now: new Date(instant).toISOString(),
+  });
 
 async function advance(minutes) {
   const { now } = await call('GET', '/sandbox/clock');

@@ -1,4 +1,4 @@
-import { call, section, select } from './parts.js';
+import { call, callAndResume, section, select } from './parts.js';
 
 const MODES = {
   none: 'Answers normally',
@@ -9,7 +9,7 @@ const MODES = {
 
 export function faultsSection() {
   const mode = select('Backend', MODES, chosen =>
-    call('PUT', '/sandbox/faults', { mode: chosen, delayMs: 5000 }),
+    callAndResume('PUT', '/sandbox/faults', { mode: chosen, delayMs: 5000 }),
   );
   call('GET', '/sandbox/faults').then(faults => {
     mode.value = faults.mode;

@@ -1,24 +1,21 @@
-// The demo panel. It belongs to the sandbox, and reaches the app only through the server.
+// The demo panel. It belongs to the sandbox, and shares no code or data with the app.
 import { clockSection } from './clock.js';
 import { faultsSection } from './faults.js';
 import { gatewaySection } from './gateway.js';
 import { mailSection } from './mail.js';
 import { element } from './parts.js';
+import { reportsSection } from './reports.js';
 import { servicesSection } from './services.js';
 import { supplySection } from './supply.js';
 
 const SECTIONS = [
   mailSection,
   servicesSection,
-  supplySection,
-
-  // Payments
   gatewaySection,
-
-  // Reports
-
-  clockSection,
+  reportsSection,
   faultsSection,
+  supplySection,
+  clockSection,
 ];
 
 const panel = element(
@@ -30,7 +27,11 @@ const panel = element(
     {},
     'The real server, with stand-ins for what lies outside it. None of this panel is in the app.',
   ),
-  ...SECTIONS.map(section => section()),
+  element(
+    'div',
+    { className: 'sections' },
+    ...SECTIONS.map(section => section()),
+  ),
 );
 
 document.head.append(

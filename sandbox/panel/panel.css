@@ -4,6 +4,7 @@
 
 @media (min-width: 860px) {
   html {
+    --panel: clamp(400px, 100vw - 480px, 760px);
     display: grid;
     place-content: center;
     background: light-dark(#e6e9ee, #08090b);
@@ -13,7 +14,7 @@
   html body {
     width: 375px;
     height: min(780px, 100vh - 48px);
-    margin-right: 440px;
+    margin-right: calc(var(--panel) + 40px);
     border-radius: 24px;
     box-shadow:
       0 0 0 8px light-dark(#1c1e22, #3a3d44),
@@ -30,7 +31,7 @@
     display: block;
     position: absolute;
     inset: 0 auto 0 calc(100% + 40px);
-    width: 400px;
+    width: var(--panel);
     overflow-y: auto;
     color: light-dark(#333, #eee);
     font:
@@ -60,10 +61,20 @@
       cursor: pointer;
     }
     section {
-      margin-top: 12px;
+      break-inside: avoid;
+      margin-bottom: 12px;
       padding: 14px 16px;
       border-radius: 12px;
       background: light-dark(#fff, #1e1e1e);
+    }
+    .sections {
+      margin-top: 12px;
+      columns: 340px;
+      column-gap: 12px;
+    }
+    select + p,
+    .row + p {
+      margin-top: 8px;
     }
     .row {
       display: flex;

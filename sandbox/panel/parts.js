@@ -82,7 +82,8 @@ export function live(path, draw) {
   let shown;
   async function refresh() {
     const answer = await call('GET', path).catch(() => undefined);
-    const json = JSON.stringify(answer);
+    // A feed's checkpoint moves with every request, and a redraw would swallow a click.
+    const json = JSON.stringify(answer?.items ?? answer);
     if (!answer || json === shown) return;
     shown = json;
     holder.replaceChildren(...draw(answer));
@@ -98,3 +99,19 @@ export function live(path, draw) {
 export const demoServices = call('GET', '/sandbox/demo').then(
   ({ items }) => items,
 );
+
+/**
+ * For a change that the server tells no phone about. The app is put away and taken out again,
+ * which is when a customer's would learn of it.
+ */
+export async function callAndResume(method, path, body) {
+  await call(method, path, body);
+  for (const value of ['hidden', 'visible']) {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+  delete document.visibilityState;
+}

@@ -1,6 +1,7 @@
 import {
   button,
   call,
+  callAndResume,
   demoServices,
   element,
   row,
@@ -63,7 +64,7 @@ function stepsFor(kind, name, chosen) {
       ),
     jumpToStart: label =>
       button(label, async () => {
-        await call('PUT', '/sandbox/clock', {
+        await callAndResume('PUT', '/sandbox/clock', {
           now: (await current()).startsAt,
         });
       }),
@@ -136,7 +137,7 @@ function draw(services) {
   const notice = button('General notice', async () => {
     await call('PUT', `${OFFICE}/notices/panel-${Date.now()}`, {
       title: 'Se espera viento fuerte',
-      body: 'Cargue su teléfono y tenga una linterna a mano.',
+      body: 'Carga tu teléfono y ten una linterna a mano.',
     });
     return 'Sent to everyone.';
   });
