@@ -22,7 +22,6 @@ test('a PDF opens in the app, then offline, is replaced when its bill is, and le
   await phone.button('PDF de enero 2026').click();
   await expect(phone.text('Primera hoja')).toBeVisible();
   await expect(phone.text('Página 1 de 2')).toBeVisible();
-  await phone.expectAccessible();
   const sheet = page.locator('canvas').first();
   const { width } = (await sheet.boundingBox())!;
   await phone.button('Acercar').click();

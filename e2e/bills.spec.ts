@@ -68,7 +68,6 @@ test('ten years of bills page in, and any listed one opens whole with no request
   await test.step('the list scrolls to the first bill', async () => {
     await phone.restart('/bills');
     await expect(phone.button(/^Diciembre 2025.*Vencida/)).toBeVisible();
-    await phone.expectAccessible();
     await page.mouse.move(180, 400);
     await expect(async () => {
       await page.mouse.wheel(0, 3000);
@@ -154,7 +153,6 @@ test('two household bills show their printed figures', async ({
   await expect(page.getByTestId('change')).toHaveCount(0);
   await phone.button(/^Transporte de electricidad/).click();
   await expect(lines).toContainText('líneas de alta tensión');
-  await phone.expectAccessible();
 
   await phone.restart(addressOf(arrears));
   await expect(lines).toContainText(

@@ -12,7 +12,7 @@ const sixHoursFrom = (startsAt: number) => ({
   endsAt: startsAt + 6 * HOUR,
 });
 
-test('check 8: a scheduled cut is pushed, reaches the inbox and opens its status; then it moves and is cancelled', async ({
+test('acceptance 8: a scheduled cut is pushed, reaches the inbox and opens its status; then it moves and is cancelled', async ({
   world,
   phone,
   page,
@@ -42,7 +42,6 @@ test('check 8: a scheduled cut is pushed, reaches the inbox and opens its status
     'El Canelo 86',
     'Los Notros 45',
   ]);
-  await phone.expectAccessible();
   await phone.button('Cortaremos la luz').click();
   await expect(page.getByTestId('headline')).toContainText(
     'Martes 9 mar, 09:00–15:00',

@@ -54,7 +54,7 @@ async function watchUploads(page: Page) {
   return uploads;
 }
 
-test('check 6: an outage with two large photos is queued in airplane mode, and sent on reconnecting', async ({
+test('acceptance 6: an outage with two large photos is queued in airplane mode, and sent on reconnecting', async ({
   page,
   phone,
   world,
@@ -100,7 +100,7 @@ test('check 6: an outage with two large photos is queued in airplane mode, and s
   });
 });
 
-test('check 6, with a restart while offline and the connection lost between the photos', async ({
+test('acceptance 6: with a restart while offline and the connection lost between the photos', async ({
   page,
   phone,
   world,
@@ -130,7 +130,6 @@ test('check 6, with a restart while offline and the connection lost between the 
   await expect(phone.text('Falta enviar 1 foto.')).toBeVisible();
   await expect(phone.text('En cola')).toBeVisible();
   await expect(phone.text(/^Ticket R-/)).toBeVisible();
-  await phone.expectAccessible();
 
   await page.context().unroute('**/photos');
   await phone.restart('/my-reports');
@@ -141,7 +140,7 @@ test('check 6, with a restart while offline and the connection lost between the 
   ]);
 });
 
-test('check 7: a second outage shows the open ticket, also when it comes from the queue', async ({
+test('acceptance 7: a second outage shows the open ticket, also when it comes from the queue', async ({
   phone,
   world,
 }) => {
@@ -176,7 +175,6 @@ test('check 7: a second outage shows the open ticket, also when it comes from th
   await phone.button('Reportar corte').click();
   await expect(phone.text(`Ticket ${ticket}`)).toBeVisible();
   await expect(phone.button('Enviar reporte')).toHaveCount(0);
-  await phone.expectAccessible();
 
   await phone.button('Reportar otro incidente').click();
   await phone.button('Enviar reporte').click();
@@ -185,7 +183,7 @@ test('check 7: a second outage shows the open ticket, also when it comes from th
   ).toBeVisible();
 });
 
-test('check 12, and a message that is checked, guarded, queued, refused and sent', async ({
+test('acceptance 12: the call centre is dialled; a message is checked, guarded, queued, refused and sent', async ({
   page,
   phone,
   world,
@@ -204,7 +202,6 @@ test('check 12, and a message that is checked, guarded, queued, refused and sent
   await expect(
     phone.text('Escribe entre 10 y 1.000 caracteres.'),
   ).toBeVisible();
-  await phone.expectAccessible();
   await phone.field('Mensaje').fill('Boleta: ¿por qué subió?');
   await phone.button('Volver').click();
   await phone.button('Seguir editando').click();

@@ -3,7 +3,7 @@ import { HOLDER, OTHER_HOLDER } from '../tests/support/driver';
 import { addBilledService, signInByHand } from './support/steps';
 import { expect, test } from './support/journey';
 
-test('a newcomer signs in and links a service, after every mistake', async ({
+test('acceptance 1, acceptance 2: a newcomer signs in and links a service, after every mistake', async ({
   page,
   world,
   phone,
@@ -36,7 +36,6 @@ test('a newcomer signs in and links a service, after every mistake', async ({
     await phone.field('Correo').fill('ana@');
     await phone.button('Enviar código').click();
     await expect(phone.text('Escribe un correo válido')).toBeVisible();
-    await phone.expectAccessible();
     await phone.field('Correo').fill(' Ana@Example.com ');
     await phone.button('Enviar código').click();
     await expect(phone.text(email)).toBeVisible();
@@ -60,7 +59,6 @@ test('a newcomer signs in and links a service, after every mistake', async ({
     await expect(phone.text('No encontramos ese número')).toBeVisible();
     await link(serviceNumber, OTHER_HOLDER);
     await expect(phone.text('El RUT no coincide')).toBeVisible();
-    await phone.expectAccessible();
     const ana = await world.signIn([], email);
     expect(await ana.all('/services')).toEqual([]);
 

@@ -47,7 +47,6 @@ test('a fault is followed live from possible to restored, and into the history',
   await expect(
     card.getByRole('listitem').filter({ hasText: 'Cuadrilla asignada' }),
   ).toContainText('Reposición estimada: 14:00');
-  await phone.expectAccessible();
 
   await world.setClock(NOON + 7 * HOUR);
   await fault.restore({ at: NOON + 6 * HOUR + 42 * MINUTE });

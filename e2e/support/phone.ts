@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { Customer } from '../../tests/support/driver';
+import { findMisfits } from './findMisfits';
 
 /** What a customer does to the phone itself, as opposed to the app's screens. */
 export class Phone {
@@ -70,37 +71,26 @@ export class Phone {
     return JSON.stringify(origins);
   }
 
-  /** The screen passes axe, nothing sticks out sideways, and every control fits a thumb. */
-  async expectAccessible() {
+  /** What axe finds against WCAG 2.2 AA. */
+  async violations() {
     const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .options({ resultTypes: ['violations'] })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
       .setLegacyMode()
       .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-      ),
-    ).toEqual([]);
-    expect(await this.page.evaluate(findMisfits)).toEqual([]);
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+    );
   }
-}
 
-function findMisfits() {
-  const CONTROLS =
-    'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
-  return [...document.querySelectorAll(`${CONTROLS}, [dir=auto]`)].flatMap(
-    node => {
-      if (
-        !node.checkVisibility({ visibilityProperty: true }) ||
-        node.closest('[aria-hidden=true]')
-      )
-        return [];
-      const { left, right, width, height } = node.getBoundingClientRect();
-      const name = node.ariaLabel ?? node.textContent;
-      if (left < -1 || right > innerWidth + 1) return [`sticks out: ${name}`];
-      return node.matches(CONTROLS) && Math.min(width, height) < 43.5
-        ? [`too small: ${name}`]
-        : [];
-    },
-  );
+  /** Whatever sticks out, is cut off or split, or is too small for a thumb. */
+  misfits() {
+    return this.page.evaluate(findMisfits);
+  }
+
+  /** For a state that the accessibility journey does not stop at. */
+  async expectAccessible() {
+    expect(await this.violations()).toEqual([]);
+    expect(await this.misfits()).toEqual([]);
+  }
 }
