@@ -17,22 +17,22 @@ const PANEL_LOADER = `<script>
   }
 </script>`;
 
-async function sendPage(
-  _request: unknown,
-  reply: FastifyReply,
-): Promise<FastifyReply> {
-  const page = await readFile(`${BUILD}/index.html`, 'utf8');
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-cache')
-    .send(page.replace('</body>', `${PANEL_LOADER}</body>`));
-}
-
 /** Serves the app's browser build at `/` and at each screen's address, with the demo panel. */
-export async function addWebApp(app: Api): Promise<void> {
+export async function addWebApp(app: Api, build = BUILD): Promise<void> {
+  async function sendPage(
+    _request: unknown,
+    reply: FastifyReply,
+  ): Promise<FastifyReply> {
+    const page = await readFile(`${build}/index.html`, 'utf8');
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(page.replace('</body>', `${PANEL_LOADER}</body>`));
+  }
+
   app.get('/', sendPage);
   app.get('/:screen(^[a-z-]+$)', sendPage);
-  await app.register(serveStatic, { root: BUILD });
+  await app.register(serveStatic, { root: build });
   await app.register(serveStatic, {
     root: PANEL,
     prefix: '/sandbox/panel/',

@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+import { defineConfig } from 'vite';
+import { offline } from '../plugins/offline.mts';
+import app from '../vite.config.mts';
+
+/** The app's own page and build settings, around another entry and with no icon font. */
+export default defineConfig({
+  ...app,
+  plugins: [
+    {
+      name: 'baseline-entry',
+      enforce: 'pre',
+      resolveId: (id, importer) =>
+        id === './main.tsx' && importer?.endsWith('index.html')
+          ? join(import.meta.dirname, id)
+          : null,
+    },
+    offline(join(import.meta.dirname, '../serviceWorker.js')),
+  ],
+});
