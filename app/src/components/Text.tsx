@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { scalable } from '../platform/textScale';
-import { useColours } from '../theme/theme';
+import { themedStyles } from '../theme/theme';
 import type { Colour } from '../theme/tokens';
 
 /** Text that starts large grows less, so that an amount or a word still fits one line. */
@@ -42,6 +42,14 @@ const variants = StyleSheet.create({
   caption: face(12, 16, '400'),
 });
 
+/** A browser would convert an inline colour anew for every text. */
+const useInks = themedStyles(
+  colours =>
+    Object.fromEntries(
+      Object.entries(colours).map(([name, color]) => [name, { color }]),
+    ) as Record<Colour, TextStyle>,
+);
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   colour?: Colour;
@@ -58,7 +66,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const colours = useColours();
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -67,7 +75,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
-        { color: colours[colour] },
+        inks[colour],
         centred && styles.centred,
         style,
       ]}

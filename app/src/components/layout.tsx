@@ -18,11 +18,7 @@ export function Column({
   return (
     <View
       {...rest}
-      style={[
-        gap !== 'none' && { gap: SPACE[gap] },
-        grow && styles.grow,
-        style,
-      ]}
+      style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]}
     />
   );
 }
@@ -55,6 +51,12 @@ export function Inline({
 export function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACE).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -4,10 +4,23 @@ import { queryClient } from '../api/cache';
 import { useSelection } from '../api/selection';
 import { cachedServices } from '../api/services';
 
-const subscribe = (onChange: () => void): (() => void) =>
-  queryClient.getQueryCache().subscribe(event => {
-    if (event.type === 'updated' || event.type === 'removed') onChange();
-  });
+function subscribe(onChange: () => void): () => void {
+  const stops = [
+    useSelection.subscribe(onChange),
+    queryClient.getQueryCache().subscribe(event => {
+      if (event.type === 'updated' || event.type === 'removed') onChange();
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+function find(serviceNumber?: string): LinkedService | undefined {
+  return cachedServices().find(each => each.serviceNumber === serviceNumber);
+}
+
+function selected(): LinkedService | undefined {
+  return find(useSelection.getState().serviceNumber) ?? cachedServices()[0];
+}
 
 /** The linked services as last known. Like the hooks below, it makes no request. */
 export function useServices(): LinkedService[] {
@@ -15,10 +28,9 @@ export function useServices(): LinkedService[] {
 }
 
 export function useService(serviceNumber?: string): LinkedService | undefined {
-  return useServices().find(service => service.serviceNumber === serviceNumber);
+  return useSyncExternalStore(subscribe, () => find(serviceNumber));
 }
 
 export function useSelectedService(): LinkedService | undefined {
-  const services = useServices();
-  return useService(useSelection().serviceNumber) ?? services[0];
+  return useSyncExternalStore(subscribe, selected);
 }

@@ -19,12 +19,18 @@ import {
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSession } from '../api/session';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { commonStrings } from '../i18n/common';
 import { useTheme } from '../theme/theme';
-import { markFirstDraw } from './firstDraw';
+import { afterFirstDraw, markFirstDraw } from './firstDraw';
 import { linking } from './linking';
 import { dispatchHeld, navigationRef } from './navigate';
-import { SIGN_IN, STACK_SCREENS, TAB_SCREENS } from './screens';
+import {
+  preloadDeepScreens,
+  SIGN_IN,
+  STACK_SCREENS,
+  TAB_SCREENS,
+} from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createStackNavigator();
@@ -95,12 +101,14 @@ const DOCUMENT_TITLE = { formatter: () => commonStrings.t('appName') };
 
 function onReady(): void {
   markFirstDraw();
+  afterFirstDraw(preloadDeepScreens);
   dispatchHeld();
 }
 
 export function Navigation(): ReactNode {
   const signedIn = useSession(state => state.session !== undefined);
   const { dark, colours } = useTheme();
+  const reducedMotion = useReducedMotion();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -121,7 +129,11 @@ export function Navigation(): ReactNode {
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator
         screenLayout={stackLayout}
-        screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.fill,
+          ...(reducedMotion && { animation: 'none' }),
+        }}
       >
         {signedIn ? (
           <>

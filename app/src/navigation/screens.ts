@@ -83,14 +83,13 @@ export const STACK_SCREENS: Screens<keyof StackParams> = {
   Contact: screen('contact', () => import('../screens/contact/Contact')),
 };
 
-/** Loads every screen, one at a time, so that a tap never waits for the network. */
-export async function preloadScreens(): Promise<void> {
-  for (const each of [
-    ...Object.values(TAB_SCREENS),
-    ...Object.values(STACK_SCREENS),
-    SIGN_IN,
-  ]) {
-    // A screen that fails here is tried again when it is opened.
-    await each.preload?.().catch(console.warn);
-  }
+/** Loads the screens that a blackout or a bill leads to. Each of the others waits for its first tap. */
+export async function preloadDeepScreens(): Promise<void> {
+  const { SupplyStatus, Notifications, BillDetail } = STACK_SCREENS;
+  // A screen that fails here is tried again when it is opened.
+  await Promise.allSettled(
+    [SupplyStatus, Notifications, TAB_SCREENS.Bills, BillDetail].map(each =>
+      each?.preload?.(),
+    ),
+  );
 }

@@ -5,6 +5,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { refreshServices } from '../../api/services';
+import { AfterPaint } from '../../components/AfterPaint';
 import { IconButton } from '../../components/IconButton';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Inline } from '../../components/layout';
@@ -84,22 +85,24 @@ function Detail(open: OpenBill): ReactNode {
     >
       <Title {...open} />
       <Summary {...open} />
-      <WhyItChanged bill={bill} />
-      <LineItems key={bill.id} bill={bill} />
-      <Readings bill={bill} />
-      <PeriodInterruptions
-        service={service}
-        periodStart={bill.periodStart}
-        periodEnd={bill.periodEnd}
-      />
-      <BillCheck bill={bill} />
-      <MenuRow
-        icon="file-pdf-box"
-        title={t('openPdf')}
-        subtitle={t('pdfHelp')}
-        onPress={openPdf}
-      />
-      <LastUpdated query={list} timeZone={service.timeZone} />
+      <AfterPaint>
+        <WhyItChanged bill={bill} />
+        <LineItems key={bill.id} bill={bill} />
+        <Readings bill={bill} />
+        <PeriodInterruptions
+          service={service}
+          periodStart={bill.periodStart}
+          periodEnd={bill.periodEnd}
+        />
+        <BillCheck bill={bill} />
+        <MenuRow
+          icon="file-pdf-box"
+          title={t('openPdf')}
+          subtitle={t('pdfHelp')}
+          onPress={openPdf}
+        />
+        <LastUpdated query={list} timeZone={service.timeZone} />
+      </AfterPaint>
     </Page>
   );
 }

@@ -2,7 +2,6 @@ import type { Bill } from '@electricity-bill/domain/billing/schemas';
 import { formatPesos, sum } from '@electricity-bill/domain/core/numbers';
 import { localDate } from '@electricity-bill/domain/core/time';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
-import { FlashList } from '@shopify/flash-list';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -14,6 +13,7 @@ import { refreshServices } from '../../api/services';
 import { Banner } from '../../components/Banner';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column, Inline } from '../../components/layout';
+import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { ServicePicker } from '../../components/ServicePicker';
@@ -110,7 +110,7 @@ function BillList({ service }: { service: LinkedService }): ReactNode {
     );
 
   return (
-    <FlashList
+    <List
       data={underYears(shown)}
       extraData={today}
       keyExtractor={item =>
@@ -133,7 +133,6 @@ function BillList({ service }: { service: LinkedService }): ReactNode {
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => setNearEnd(bills.length)}
       onEndReachedThreshold={2}
       refreshControl={refreshControl}

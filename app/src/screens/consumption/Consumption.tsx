@@ -9,6 +9,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { billsQuery } from '../../api/bills';
 import { queryClient } from '../../api/cache';
+import { AfterPaint } from '../../components/AfterPaint';
 import { SectionCard } from '../../components/Card';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column } from '../../components/layout';
@@ -77,7 +78,9 @@ function History({ service }: { service: LinkedService }): ReactNode {
           ) : (
             <>
               <UseCard key={service.serviceNumber} consumption={consumption} />
-              <PeriodList periods={periods} />
+              <AfterPaint>
+                <PeriodList periods={periods} />
+              </AfterPaint>
             </>
           )
         }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { servicesQuery } from '../../api/services';
+import { AfterPaint } from '../../components/AfterPaint';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
@@ -33,8 +34,10 @@ export function Home(): ReactNode {
                   <SupplyCard service={service} />
                   <BalanceCard service={service} />
                 </Column>
-                <Shortcuts service={service} />
-                <LatestUseCard service={service} />
+                <AfterPaint>
+                  <Shortcuts service={service} />
+                  <LatestUseCard service={service} />
+                </AfterPaint>
               </>
             )}
           </WithService>

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { markAllRead } from '../../api/inbox/actions';
@@ -8,6 +7,7 @@ import { loadOlder, syncInbox } from '../../api/inbox/sync';
 import { Button } from '../../components/Button';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column, Inline } from '../../components/layout';
+import { List } from '../../components/List';
 import { showToast } from '../../components/overlays';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { Pill } from '../../components/Pill';
@@ -126,13 +126,11 @@ export default function Notifications(): ReactNode {
 
   return (
     <Page scroll={false}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         renderItem={({ item }) => <View style={styles.row}>{draw(item)}</View>}
-        tabIndex={0}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
         ListHeaderComponent={Head}

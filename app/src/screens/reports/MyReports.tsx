@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { sendQueue } from '../../api/queue/send';
 import { reportsQuery } from '../../api/reports';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column } from '../../components/layout';
+import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { EmptyState } from '../../components/states';
@@ -25,7 +25,7 @@ export default function MyReports(): ReactNode {
   });
   return (
     <Page scroll={false}>
-      <FlashList
+      <List
         data={reports}
         keyExtractor={report => report.id}
         renderItem={({ item }) => (
@@ -33,8 +33,6 @@ export default function MyReports(): ReactNode {
             <ReportCard report={item} />
           </View>
         )}
-        tabIndex={0}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
         ListHeaderComponent={

@@ -2,7 +2,6 @@ import type { LedgerEntry } from '@electricity-bill/domain/books/schemas';
 import { formatPesos } from '@electricity-bill/domain/core/numbers';
 import type { Payment } from '@electricity-bill/domain/payments/schemas';
 import type { LinkedService } from '@electricity-bill/domain/services/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { statementQuery } from '../../api/statement';
 import { SectionCard } from '../../components/Card';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column } from '../../components/layout';
+import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { ServicePicker } from '../../components/ServicePicker';
@@ -60,7 +60,7 @@ function Ledger({ service }: { service: LinkedService }): ReactNode {
   const refreshControl = useRefreshControl(statement.refetch);
   const [tab, setTab] = useState<Tab>('entries');
   return (
-    <FlashList<LedgerEntry | Payment>
+    <List<LedgerEntry | Payment>
       data={statement.data?.[tab]}
       keyExtractor={item => item.id}
       getItemType={() => tab}
@@ -96,7 +96,6 @@ function Ledger({ service }: { service: LinkedService }): ReactNode {
         </Column>
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

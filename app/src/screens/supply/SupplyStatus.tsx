@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { queryClient } from '../../api/cache';
 import { serviceKey } from '../../api/services';
 import { supplyQuery } from '../../api/supply';
+import { AfterPaint } from '../../components/AfterPaint';
 import { Page } from '../../components/Page';
 import { WithService } from '../../components/WithService';
 import { useNow } from '../../hooks/useNow';
@@ -44,23 +45,25 @@ function Status({ service }: { service: LinkedService }): ReactNode {
         reported={Boolean(report)}
         query={detail}
       />
-      {report && (
-        <TicketCard
-          title={t('yourReport')}
-          serviceNumber={serviceNumber}
-          {...report}
-        />
-      )}
-      {[...standing, ...calledOff].map(item => (
-        <InterruptionCard
-          key={item.id}
-          service={service}
-          interruption={item}
-          timeline={detailed.find(({ id }) => id === item.id)?.timeline}
-        />
-      ))}
-      <Safety />
-      <History service={service} />
+      <AfterPaint>
+        {report && (
+          <TicketCard
+            title={t('yourReport')}
+            serviceNumber={serviceNumber}
+            {...report}
+          />
+        )}
+        {[...standing, ...calledOff].map(item => (
+          <InterruptionCard
+            key={item.id}
+            service={service}
+            interruption={item}
+            timeline={detailed.find(({ id }) => id === item.id)?.timeline}
+          />
+        ))}
+        <Safety />
+        <History service={service} />
+      </AfterPaint>
     </>
   );
 }
