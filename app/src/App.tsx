@@ -6,7 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { queryClient } from './api/cache';
-import { restoreSession } from './api/session';
+import { restoreForFirstDraw } from './api/session';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { useOverlays } from './components/overlays';
 import { lazyComponent } from './navigation/lazyComponent';
@@ -31,7 +31,7 @@ function Screens(): ReactNode {
 
 /** Nothing is drawn until the cache is read, so the first frame already has the figures. */
 const RestoredScreens = lazyComponent(async () => {
-  await restoreSession();
+  await restoreForFirstDraw();
   return { default: Screens };
 });
 

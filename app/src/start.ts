@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
+import { completeCache } from './api/cache';
 import { startCrashReports } from './api/crashReports';
 import { cachedServices } from './api/services';
-import { restoreSession, useSession } from './api/session';
+import { restoreForFirstDraw, restoreSession, useSession } from './api/session';
 import { afterFirstDraw } from './navigation/firstDraw';
 
 async function finishSigningOut(): Promise<void> {
@@ -12,7 +13,7 @@ async function finishSigningOut(): Promise<void> {
 /** Starts all that runs beside the screens, most of it once the first one has drawn. */
 export function startBackgroundWork(): void {
   // The storage is read while React mounts. App asks again, and shows any failure.
-  restoreSession().catch(console.warn);
+  restoreForFirstDraw().catch(console.warn);
   afterFirstDraw(startCrashReports);
   afterFirstDraw(async () =>
     (await import('./api/connection')).watchConnection(),
@@ -23,9 +24,13 @@ export function startBackgroundWork(): void {
   const follow = ({ session } = useSession.getState()): void => {
     if (!session) return;
     const known = cachedServices();
-    afterFirstDraw(async () =>
-      (await import('./api/signedInWork')).workWhileSignedIn(session, known),
-    );
+    afterFirstDraw(async () => {
+      const [{ workWhileSignedIn }] = await Promise.all([
+        import('./api/signedInWork'),
+        completeCache(),
+      ]);
+      await workWhileSignedIn(session, known);
+    });
   };
   useSession.subscribe(follow);
   follow();

@@ -3,6 +3,7 @@ import { defineConfig } from 'vite';
 import app from '../package.json' with { type: 'json' };
 import { iconSubset } from './plugins/iconSubset.mts';
 import { offline } from './plugins/offline.mts';
+import { warmUp } from './plugins/warmUp.mts';
 import { worklets } from './plugins/worklets.mts';
 
 const root = import.meta.dirname;
@@ -14,6 +15,7 @@ export default defineConfig({
   plugins: [
     worklets(),
     iconSubset(join(root, '../src')),
+    warmUp(),
     offline(join(root, 'serviceWorker.js')),
   ],
   define: {

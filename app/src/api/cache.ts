@@ -37,26 +37,42 @@ interface StoredQuery {
 /** Raise the number when a release can no longer read what an earlier one stored. */
 const PREFIX = 'query/1/';
 
-let stopSaving: (() => void) | undefined;
+/** These lists grow with the years and Home's first frame needs none, so they are read after it. */
+const isLongList = (key: string): boolean =>
+  /"(bills|statement|interruptions|offices)"]$/.test(key);
 
-/** Loads a user's stored queries, and from then on stores each one that changes. */
-export async function openCache(storage: Storage): Promise<void> {
-  const stored = await storage.readAll<StoredQuery>(PREFIX);
-  closeCache();
+interface OpenCache {
+  storage: Storage;
+  stopSaving(): void;
+  completing?: Promise<void>;
+}
+
+let open: OpenCache | undefined;
+let restoring = false;
+
+function restore(stored: StoredQuery[]): void {
+  restoring = true;
   for (const { queryKey, data, updatedAt } of stored) {
+    // The server may have answered first.
+    if (queryClient.getQueryData(queryKey) !== undefined) continue;
     // Data dated ahead of a clock that was set back would never go stale.
     queryClient.setQueryData(queryKey, data, {
       updatedAt: Math.min(updatedAt, Date.now()),
     });
   }
-  stopSaving = queryClient.getQueryCache().subscribe(event => {
+  restoring = false;
+}
+
+function saveChanges(storage: Storage): () => void {
+  return queryClient.getQueryCache().subscribe(event => {
     const { queryKey, queryHash, state, meta } = event.query;
     if (event.type === 'removed') {
       storage.remove(PREFIX + queryHash).catch(console.warn);
     } else if (
       event.type === 'updated' &&
       event.action.type === 'success' &&
-      meta?.stored !== false
+      meta?.stored !== false &&
+      !restoring
     ) {
       storage.writeLater(PREFIX + queryHash, {
         queryKey,
@@ -67,9 +83,32 @@ export async function openCache(storage: Storage): Promise<void> {
   });
 }
 
+/** Loads a user's stored queries but for the long lists, and from then on stores each one that changes. */
+export async function openCache(storage: Storage): Promise<void> {
+  const stored = await storage.readAll<StoredQuery>(
+    PREFIX,
+    key => !isLongList(key),
+  );
+  closeCache();
+  restore(stored);
+  open = { storage, stopSaving: saveChanges(storage) };
+}
+
+/** Loads the long lists, once. If they cannot be read, they are fetched again. */
+export async function completeCache(): Promise<void> {
+  const cache = open;
+  if (!cache) return;
+  await (cache.completing ??= cache.storage
+    .readAll<StoredQuery>(PREFIX, isLongList)
+    .then(stored => {
+      if (cache === open) restore(stored);
+    }, console.warn));
+}
+
 /** Empties the memory and leaves the storage as it is. */
 export function closeCache(): void {
-  stopSaving?.();
+  open?.stopSaving();
+  open = undefined;
   queryClient.clear();
 }
 

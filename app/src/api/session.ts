@@ -6,7 +6,7 @@ import {
   saveSecret,
   wipeSecretsOnFirstRun,
 } from '../platform/secrets';
-import { closeCache, openCache } from './cache';
+import { closeCache, completeCache, openCache } from './cache';
 import { restoreSelection } from './selection';
 import { userStorage } from './storage';
 
@@ -44,8 +44,8 @@ async function openSaved(): Promise<void> {
 
 let restoring: Promise<unknown> | undefined;
 
-/** Loads the preferences, the session and its cache, once. A background task starts with it. */
-export async function restoreSession(): Promise<Session | undefined> {
+/** Loads the preferences, the session and what Home needs of its cache, once. */
+export async function restoreForFirstDraw(): Promise<void> {
   restoring ??= Promise.all([restorePreferences(), openSaved()]).catch(
     error => {
       restoring = undefined;
@@ -53,12 +53,19 @@ export async function restoreSession(): Promise<Session | undefined> {
     },
   );
   await restoring;
+}
+
+/** The same with the whole cache. A background task starts with it. */
+export async function restoreSession(): Promise<Session | undefined> {
+  await restoreForFirstDraw();
+  await completeCache();
   return currentSession();
 }
 
 export async function beginSession(session: Session): Promise<void> {
   await saveSecret(SECRET, JSON.stringify(session));
   await open(session);
+  await completeCache();
 }
 
 /** Returns to Sign in. What is stored for the user stays. */

@@ -5,8 +5,11 @@ const database = createAsyncStorage('electricity-bill');
 /** JSON values under one prefix. Android cannot read back a value over about 2 MB. */
 export interface Storage {
   read<Value>(key: string): Promise<Value | undefined>;
-  /** Every value whose key starts with `start`. */
-  readAll<Value>(start: string): Promise<Value[]>;
+  /** Every value whose key starts with `start`, and passes `wanted` if that is given. */
+  readAll<Value>(
+    start: string,
+    wanted?: (key: string) => boolean,
+  ): Promise<Value[]>;
   /** Rejects when the phone is full. */
   write(key: string, value: unknown): Promise<void>;
   /** For what can be had again, and so is not worth an error when the phone is full. */
@@ -26,8 +29,11 @@ function storageAt(prefix: string): Storage {
       const json = await database.getItem(prefix + key);
       return json === null ? undefined : JSON.parse(json);
     },
-    async readAll(start) {
-      const entries = await database.getMany(await keysFrom(start));
+    async readAll(start, wanted = () => true) {
+      const keys = (await keysFrom(start)).filter(key =>
+        wanted(key.slice(prefix.length)),
+      );
+      const entries = await database.getMany(keys);
       return Object.values(entries).flatMap(json =>
         json === null ? [] : [JSON.parse(json)],
       );

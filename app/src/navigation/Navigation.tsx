@@ -16,7 +16,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import {
+  Platform,
+  StatusBar,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSession } from '../api/session';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -32,6 +38,8 @@ import {
   TAB_SCREENS,
 } from './screens';
 import { TabBar } from './TabBar';
+
+const IN_BROWSER = Platform.OS === 'web';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -49,7 +57,7 @@ const FrontTab = createContext<string | undefined>(undefined);
 function TabScene({ route, children }: LayoutProps): ReactNode {
   const inFront = use(FrontTab) === route.key;
   return (
-    <View style={inFront ? styles.fill : styles.hidden}>
+    <View style={[styles.fill, !inFront && styles.hidden]}>
       <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   );
@@ -128,6 +136,8 @@ export function Navigation(): ReactNode {
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator
+        // A browser detaches with `display: 'none'`.
+        detachInactiveScreens={!IN_BROWSER}
         screenLayout={stackLayout}
         screenOptions={{
           headerShown: false,
@@ -156,5 +166,6 @@ export function Navigation(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, a list would measure its rows as empty and draw them all.
+  hidden: IN_BROWSER ? ({ visibility: 'hidden' } as ViewStyle) : {},
 });

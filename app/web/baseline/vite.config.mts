@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 import { offline } from '../plugins/offline.mts';
 import app from '../vite.config.mts';
 
-/** The app's own page and build settings, around another entry and with no icon font. */
+/** The app's own page and build settings, around another entry and with none of its additions to the page. */
 export default defineConfig({
   ...app,
   plugins: [

@@ -9,6 +9,9 @@ const ICONS = '@react-native-vector-icons/material-design-icons';
 const GLYPH_MAP = resolve(`${ICONS}/glyphmaps/MaterialDesignIcons.json`);
 const FONT = resolve(`${ICONS}/fonts/MaterialDesignIcons.ttf`);
 
+/** Unused, since the font is in the page. Its `require` would keep all of react-native-web in the build. */
+const FONT_LOOKUP = /vector-icons\/common\/.*\/asset-registry\.js$/;
+
 function glyphsNamedIn(folder: string): Record<string, number> {
   const quoted = new Set(
     readdirSync(folder, { recursive: true, encoding: 'utf8' })
@@ -38,8 +41,11 @@ export function iconSubset(sourceFolder: string): Plugin {
       glyphs = glyphsNamedIn(sourceFolder);
     },
     load: {
-      filter: { id: /MaterialDesignIcons\.json$/ },
-      handler: () => JSON.stringify(glyphs),
+      filter: { id: [/MaterialDesignIcons\.json$/, FONT_LOOKUP] },
+      handler: id =>
+        FONT_LOOKUP.test(id)
+          ? 'export const getAssetByID = undefined;'
+          : JSON.stringify(glyphs),
     },
     async transformIndexHtml() {
       const font = await subsetFont(

@@ -7,6 +7,7 @@ import {
 import type { Office } from '@electricity-bill/domain/offices/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { locate } from '../../api/locate';
 import { officesQuery } from '../../api/offices';
 import { openPermissionSettings } from '../../components/actions';
@@ -14,8 +15,9 @@ import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { LastUpdated } from '../../components/LastUpdated';
 import { Column, Inline } from '../../components/layout';
+import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { Pill } from '../../components/Pill';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
@@ -23,6 +25,7 @@ import { commonStrings } from '../../i18n/common';
 import { officeStrings } from '../../i18n/offices';
 import { useStrings } from '../../i18n/strings';
 import { openScreen } from '../../navigation/navigate';
+import { SPACE } from '../../theme/tokens';
 import { MapCard } from './MapCard';
 import { OfficeSheet } from './OfficeSheet';
 
@@ -56,46 +59,6 @@ function OfficeRow({
   );
 }
 
-function Directory({
-  offices,
-  from,
-  denied,
-}: {
-  offices: Office[];
-  from?: Point;
-  denied: boolean;
-}): ReactNode {
-  const t = useStrings(officeStrings);
-  const common = useStrings(commonStrings);
-  const [chosen, setChosen] = useState<Office>();
-  const listed = useMemo(() => orderOffices(offices, from), [offices, from]);
-  return (
-    <Column>
-      <MapCard offices={listed} from={from} onSelect={setChosen} />
-      {denied && (
-        <Banner
-          icon="map-marker-off-outline"
-          message={t('allowLocation')}
-          action={{
-            label: common('openSettings'),
-            onPress: openPermissionSettings,
-          }}
-        />
-      )}
-      {listed.map(office => (
-        <OfficeRow
-          key={office.id}
-          office={office}
-          onPress={() => setChosen(office)}
-        />
-      ))}
-      {chosen && (
-        <OfficeSheet office={chosen} onClose={() => setChosen(undefined)} />
-      )}
-    </Column>
-  );
-}
-
 export default function Offices(): ReactNode {
   const t = useStrings(officeStrings);
   const common = useStrings(commonStrings);
@@ -109,30 +72,77 @@ export default function Offices(): ReactNode {
     refetchOnReconnect: false,
   });
   const from = typeof place === 'object' ? place : undefined;
+  const [chosen, setChosen] = useState<Office>();
+  const listed = useMemo(
+    () => orderOffices(offices.data ?? [], from),
+    [offices.data, from],
+  );
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([offices.refetch(), relocate()]),
+  );
   return (
-    <Page
-      title={common('Offices')}
-      subtitle={t(from ? 'nearest' : 'alphabetical')}
-      onRefresh={() => Promise.all([offices.refetch(), relocate()])}
-    >
-      <LastUpdated query={offices} />
-      <Loaded query={offices}>
-        {all =>
-          all.length > 0 ? (
-            <Directory offices={all} from={from} denied={place === 'denied'} />
-          ) : (
-            <EmptyState
-              icon="map-marker-outline"
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              action={{
-                label: t('contact'),
-                onPress: () => openScreen('Contact'),
-              }}
+    <Page scroll={false}>
+      <List
+        data={listed}
+        keyExtractor={office => office.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <OfficeRow office={item} onPress={() => setChosen(item)} />
+          </View>
+        )}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column gap="xl">
+            <PageTitle
+              title={common('Offices')}
+              subtitle={t(from ? 'nearest' : 'alphabetical')}
             />
-          )
+            <LastUpdated query={offices} />
+            <Loaded query={offices}>
+              {() =>
+                listed.length > 0 ? (
+                  <Column>
+                    <MapCard
+                      offices={listed}
+                      from={from}
+                      onSelect={setChosen}
+                    />
+                    {place === 'denied' && (
+                      <Banner
+                        icon="map-marker-off-outline"
+                        message={t('allowLocation')}
+                        action={{
+                          label: common('openSettings'),
+                          onPress: openPermissionSettings,
+                        }}
+                      />
+                    )}
+                  </Column>
+                ) : (
+                  <EmptyState
+                    icon="map-marker-outline"
+                    title={t('emptyTitle')}
+                    message={t('emptyMessage')}
+                    action={{
+                      label: t('contact'),
+                      onPress: () => openScreen('Contact'),
+                    }}
+                  />
+                )
+              }
+            </Loaded>
+          </Column>
         }
-      </Loaded>
+      />
+      {chosen && (
+        <OfficeSheet office={chosen} onClose={() => setChosen(undefined)} />
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.xl },
+  row: { paddingTop: SPACE.m },
+});

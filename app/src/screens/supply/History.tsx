@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { historyQuery } from '../../api/supply';
 import { SectionCard } from '../../components/Card';
+import { FirstFew } from '../../components/FirstFew';
 import { Row } from '../../components/Row';
 import { LoadingState } from '../../components/states';
 import { Text } from '../../components/Text';
@@ -13,7 +14,6 @@ import { useTimeWords } from '../../hooks/useTimeWords';
 import { useStrings } from '../../i18n/strings';
 import { supplyStrings } from '../../i18n/supply';
 import { describeDowntime } from './describeDowntime';
-import { FirstFew } from './FirstFew';
 
 export function History({ service }: { service: LinkedService }): ReactNode {
   const t = useStrings(supplyStrings);

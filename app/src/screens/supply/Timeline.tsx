@@ -4,6 +4,7 @@ import type {
 } from '@electricity-bill/domain/supply/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FirstFew } from '../../components/FirstFew';
 import { Column, Divider } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { TimeWords } from '../../hooks/useTimeWords';
@@ -12,7 +13,6 @@ import { supplyStrings } from '../../i18n/supply';
 import { themedStyles } from '../../theme/theme';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { describeUpdate } from './describeUpdate';
-import { FirstFew } from './FirstFew';
 
 interface Props {
   kind: InterruptionKind;

@@ -16,6 +16,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { SectionCard } from '../../../components/Card';
+import { FirstFew } from '../../../components/FirstFew';
 import { Column, Divider, Inline } from '../../../components/layout';
 import { Row, TotalRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -25,6 +26,9 @@ import { useStrings } from '../../../i18n/strings';
 import { themedStyles, useColours } from '../../../theme/theme';
 import { RADIUS, SPACE, type Colour } from '../../../theme/tokens';
 import { AmountLine } from './AmountLine';
+
+/** More than any household's group has, so only a very long bill needs the button. */
+const LINES_AT_FIRST = 20;
 
 const COLOURS: Record<LineKind, Colour> = {
   energy: 'primary',
@@ -124,9 +128,9 @@ function Group({ kind, totalClp, lines }: LineGroup): ReactNode {
         value={formatPesos(totalClp)}
         swatch={totalClp > 0}
       />
-      {lines.map((line, index) => (
-        <Line key={index} line={line} />
-      ))}
+      <FirstFew items={lines} few={LINES_AT_FIRST}>
+        {shown => shown.map((line, index) => <Line key={index} line={line} />)}
+      </FirstFew>
     </View>
   );
 }
