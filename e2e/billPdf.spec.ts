@@ -32,6 +32,13 @@ test('a PDF opens in the app, then offline, is replaced when its bill is, and le
   await page.mouse.wheel(0, 5000);
   await expect(phone.text('Página 2 de 2')).toBeVisible();
 
+  await expect
+    .poll(() =>
+      page.evaluate(async () =>
+        Boolean(await caches.match('/uses-pdf-viewer')),
+      ),
+    )
+    .toBe(true);
   await phone.goOffline();
   await phone.restart('/bills');
   await phone.button('PDF de enero 2026').click();

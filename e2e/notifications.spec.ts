@@ -184,6 +184,7 @@ test('an overdue notice opens its bill, and a type that is switched off only fil
   await tray.tap('Boleta vencida');
   await expect(page).toHaveURL(/billId=/);
   await expect(phone.text('$48.250').first()).toBeVisible();
+  await expect.poll(() => phone.storedText()).toMatch(/"read\\*":true/);
   await phone.restart();
   await expect(phone.button('Notificaciones, 1 sin leer')).toBeVisible();
 });

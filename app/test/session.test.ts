@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { signOut } from '../src/api/account';
-import { queryClient } from '../src/api/cache';
+import { completeCache, openCache, queryClient } from '../src/api/cache';
 import { api } from '../src/api/client';
 import { now } from '../src/api/clock';
 import { fetchAhead } from '../src/api/fetchAhead';
@@ -8,6 +8,7 @@ import { selectService } from '../src/api/selection';
 import { cachedServices, serviceKey } from '../src/api/services';
 import { beginSession, currentSession } from '../src/api/session';
 import { workWhileSignedIn } from '../src/api/signedInWork';
+import { userStorage } from '../src/api/storage';
 
 const mockArea = {
   fetchAheadForService: jest.fn(),
@@ -131,4 +132,25 @@ test('a service’s queries go stale with its balance, and leave with it', async
 
   await signOut();
   expect(stop).toHaveBeenCalledTimes(1);
+});
+
+test('long lists are read after the rest, as old as they were, and never over a newer answer', async () => {
+  const [first, second] = SERVICES.map(each =>
+    serviceKey(each.serviceNumber, 'bills'),
+  );
+  queryClient.setQueryData(first, 'stored', { updatedAt: 1000 });
+  queryClient.setQueryData(second, 'stored');
+
+  await openCache(userStorage(ANA.userId));
+  expect(cachedServices()).toEqual(SERVICES);
+  expect(queryClient.getQueryData(first)).toBeUndefined();
+
+  const completing = completeCache();
+  queryClient.setQueryData(second, 'newer');
+  await completing;
+  expect(queryClient.getQueryState(first)).toMatchObject({
+    data: 'stored',
+    dataUpdatedAt: 1000,
+  });
+  expect(queryClient.getQueryData(second)).toBe('newer');
 });

@@ -1,15 +1,18 @@
-/* global BUILD, caches, self */
-// Keeps the whole build, so that the app reopens with no network. The build defines BUILD.
+/* global BUILD, caches, Response, self */
+// Keeps the build's files, so that the app reopens with no network. The build defines BUILD.
 
 /** A screen's address is one word. Longer ones, and these few, are the server's. */
 const SCREEN = /^\/(?!(health|ready|metrics|docs)$)[a-z-]*$/;
 const FILE = /^\/(assets\/|icon\.svg$)/;
+const USES_PDF_VIEWER = '/uses-pdf-viewer';
 
 self.addEventListener('install', event => {
   self.skipWaiting();
-  event.waitUntil(
-    caches.open(BUILD.id).then(cache => cache.addAll(BUILD.files)),
-  );
+  event.waitUntil(install());
+});
+
+self.addEventListener('message', event => {
+  if (event.data === 'keepPdfViewer') event.waitUntil(keepPdfViewer());
 });
 
 self.addEventListener('activate', event => {
@@ -25,7 +28,11 @@ self.addEventListener('fetch', event => {
   if (request.mode === 'navigate' && SCREEN.test(pathname)) {
     answer(caches.match('/', { cacheName: BUILD.id, ignoreVary: true }));
   } else if (FILE.test(pathname)) {
-    answer(caches.match(request, { ignoreVary: true }));
+    answer(
+      caches
+        .match(request, { ignoreVary: true })
+        .then(kept => kept ?? fetchAndKeep(event)),
+    );
   }
 });
 
@@ -33,6 +40,37 @@ self.addEventListener('notificationclick', event => {
   event.notification.close();
   event.waitUntil(handToApp(event.notification.data));
 });
+
+async function install() {
+  await Promise.all(BUILD.files.map(keep));
+  if (await caches.match(USES_PDF_VIEWER)) await keepPdfViewer();
+}
+
+/** A stored PDF must open offline, after a release too. */
+async function keepPdfViewer() {
+  await Promise.all(BUILD.pdfViewer.map(keep));
+  await (await caches.open(BUILD.id)).put(USES_PDF_VIEWER, new Response());
+}
+
+/** Each file is kept as it arrives, and an asset's name holds its hash, so neither a broken install nor a release fetches one twice. */
+async function keep(file) {
+  const cache = await caches.open(BUILD.id);
+  const kept =
+    file.startsWith('/assets/') &&
+    (await caches.match(file, { ignoreVary: true }));
+  await (kept ? cache.put(file, kept) : cache.add(file));
+}
+
+async function fetchAndKeep(event) {
+  const response = await fetch(event.request);
+  if (response.ok) {
+    const copy = response.clone();
+    event.waitUntil(
+      caches.open(BUILD.id).then(cache => cache.put(event.request, copy)),
+    );
+  }
+  return response;
+}
 
 /** A new page gets the message once its scripts have run. */
 async function handToApp(tap) {

@@ -20,6 +20,11 @@ import type { PdfViewProps } from './pdfViewProps';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
+// The service worker keeps these large files only for those who open a PDF.
+navigator.serviceWorker?.ready.then(({ active }) =>
+  active?.postMessage('keepPdfViewer'),
+);
+
 /** Phones' browsers refuse a canvas much larger than this. */
 const MAX_CANVAS_WIDTH = 3000;
 

@@ -2,7 +2,6 @@ import { formatNumber } from '@electricity-bill/domain/core/numbers';
 import {
   orderOffices,
   type ListedOffice,
-  type Point,
 } from '@electricity-bill/domain/offices/order';
 import type { Office } from '@electricity-bill/domain/offices/schemas';
 import { useQuery } from '@tanstack/react-query';
@@ -84,7 +83,8 @@ export default function Offices(): ReactNode {
     <Page scroll={false}>
       <List
         data={listed}
-        keyExtractor={office => office.id}
+        // Keyed by id, sorted rows would move on screen and keep their old order for a screen reader.
+        keyExtractor={(_office, index) => String(index)}
         renderItem={({ item }) => (
           <View style={styles.row}>
             <OfficeRow office={item} onPress={() => setChosen(item)} />
