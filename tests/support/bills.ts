@@ -15,7 +15,7 @@ const FIXED_CLP = 1000;
 let serial = 0;
 
 /** A date in Santiago, counted from the real today. */
-const fromToday = (days: number) =>
+export const fromToday = (days: number) =>
   addDays(localDate(Date.now(), DEFAULT_TIME_ZONE), days);
 
 /**
