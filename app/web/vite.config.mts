@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vite';
 import app from '../package.json' with { type: 'json' };
+import { eagerCompile } from './plugins/eagerCompile.mts';
 import { iconSubset } from './plugins/iconSubset.mts';
 import { offline } from './plugins/offline.mts';
 import { warmUp } from './plugins/warmUp.mts';
@@ -16,6 +17,7 @@ export default defineConfig({
     worklets(),
     iconSubset(join(root, '../src')),
     warmUp(),
+    eagerCompile(),
     offline(join(root, 'serviceWorker.js')),
   ],
   define: {

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vite';
+import { eagerCompile } from '../plugins/eagerCompile.mts';
 import { offline } from '../plugins/offline.mts';
 import app from '../vite.config.mts';
 
@@ -15,6 +16,7 @@ export default defineConfig({
           ? join(import.meta.dirname, id)
           : null,
     },
+    eagerCompile(),
     offline(join(import.meta.dirname, '../serviceWorker.js')),
   ],
 });
