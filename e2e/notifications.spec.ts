@@ -17,7 +17,7 @@ test('acceptance 8: a scheduled cut is pushed, reaches the inbox and opens its s
   phone,
   page,
 }) => {
-  const tray = new Tray(page);
+  const tray = await Tray.of(page);
   await world.setClock(NOON);
   const cabin = await world.addService({ address: 'El Canelo 86' });
   const home = await world.addService();
@@ -146,7 +146,7 @@ test('an overdue notice opens its bill, and a type that is switched off only fil
   phone,
   page,
 }) => {
-  const tray = new Tray(page);
+  const tray = await Tray.of(page);
   await world.setClock(NOON);
   const number = await world.addService();
   await world.load('bills', [
