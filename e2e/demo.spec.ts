@@ -43,6 +43,13 @@ test('the panel plays the back office, and every screen follows', async ({
     }
   });
 
+  await test.step('a general notice reaches the inbox', async () => {
+    await press('General notice');
+    await phone.button(/^Notificaciones/).click();
+    await expect(phone.text('Se espera viento fuerte')).toBeVisible();
+    await page.goBack();
+  });
+
   await test.step('a report moves on', async () => {
     await phone.button('Reportar corte').click();
     await phone.button('Enviar reporte').click();

@@ -60,7 +60,7 @@ test('the README’s pictures', async ({ world, phone, page }) => {
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto('/');
-await expect(phone.button(/sin leer/)).toBeVisible();
-await expect(phone.text(/\d kWh/)).toBeVisible();
+  await expect(phone.button(/sin leer/)).toBeVisible();
+  await expect(phone.text(/\d kWh/)).toBeVisible();
   await save('home-dark');
 });

@@ -9,22 +9,25 @@ export class Tray {
   }
 
   /** Call it before opening the app. Chromium drops a notification that is listed while it is being shown, so the two take turns. */
-static async of(page: Page) {
-await page.addInitScript(() => {
-  const registration = (globalThis as any).ServiceWorkerRegistration?.prototype;
-  let last: Promise<unknown> = Promise.resolve();
-  for (const name of registration ? ['showNotification', 'getNotifications'] : []) {
-    const original = registration[name];
-    registration[name] = function (...given: unknown[]) {
-      const call = () => original.apply(this, given);
-      return (last = last.then(call, call));
-    };
+  static async of(page: Page) {
+    await page.addInitScript(() => {
+      const registration = (globalThis as any).ServiceWorkerRegistration
+        ?.prototype;
+      let last: Promise<unknown> = Promise.resolve();
+      for (const name of registration
+        ? ['showNotification', 'getNotifications']
+        : []) {
+        const original = registration[name];
+        registration[name] = function (...given: unknown[]) {
+          const call = () => original.apply(this, given);
+          return (last = last.then(call, call));
+        };
+      }
+    });
+    return new Tray(page);
   }
-});
-return new Tray(page);
-}
 
-ready() {
+  ready() {
     return this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
