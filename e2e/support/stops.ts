@@ -142,4 +142,11 @@ export async function goTo(phone: Phone, { path, steps = [], shows }: Stop) {
   for (const step of steps)
     await (step instanceof RegExp ? phone.button(step).click() : step(phone));
   await phone.text(shows).first().waitFor();
+  // The foot of a long page is drawn after its top has been painted.
+  await phone.page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 500 }),
+    );
+  });
 }
