@@ -103,7 +103,7 @@ export async function stopsOf({ services, payments, billsOf }: Household) {
     ...of('screens/contact/Contact',
       ['message refused', '/contact', /1\.000/, /Enviar mensaje|Send message/]),
     ...of('screens/offices/Offices',
-      ['map and list', '/offices', /Osorno/, phone => phone.page.locator('.maplibregl-marker').first().waitFor()]),
+      ['map and list', '/offices', /Antofagasta/, phone => phone.page.locator('.maplibregl-marker').first().waitFor()]),
     ...of('screens/offices/OfficeSheet',
       ['office', '/offices', /Cómo llegar|Directions/, phone => phone.page.getByTestId('office').first().click()]),
     ...of('screens/notifications/Notifications',

@@ -6,7 +6,7 @@ import { call } from '../../components/actions';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SectionCard } from '../../components/Card';
-import { IconCircle } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Column, Inline } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -56,27 +56,20 @@ export function HeadlineCard({
         : 'noPower';
   return (
     <SectionCard testID="headline">
-      <Column role="status">
-        <Inline>
+      <Column
+        role="status"
+        gap="s"
+        style={[styles.band, { backgroundColor: tint }]}
+      >
+        <Inline gap="s">
           {showsIcon && (
-            <IconCircle name={headline.icon} tone={headline.tone} size={48} />
+            <Icon name={headline.icon} colour={headline.tone} size={28} />
           )}
-          <Column grow gap="none">
-            <Text variant="heading" colour={headline.tone} level={2}>
-              {headline.title}
-            </Text>
-            {!saysWhen && <Text>{headline.detail}</Text>}
-          </Column>
-        </Inline>
-        {saysWhen && (
-          <Text
-            variant="strong"
-            centred
-            style={[styles.when, { backgroundColor: tint }]}
-          >
-            {headline.detail}
+          <Text variant="heading" colour={headline.tone} level={2}>
+            {headline.title}
           </Text>
-        )}
+        </Inline>
+        <Text variant={saysWhen ? 'heading' : 'body'}>{headline.detail}</Text>
       </Column>
       {(!online || query.isError || stale) && (
         <Banner
@@ -114,5 +107,12 @@ export function HeadlineCard({
 }
 
 const styles = StyleSheet.create({
-  when: { padding: SPACE.m, borderRadius: RADIUS.control },
+  // It reaches the card's edges, so that it does not look like one more button.
+  band: {
+    margin: -SPACE.xl,
+    marginBottom: SPACE.xs,
+    padding: SPACE.xl,
+    borderTopLeftRadius: RADIUS.section,
+    borderTopRightRadius: RADIUS.section,
+  },
 });
