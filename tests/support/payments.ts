@@ -36,7 +36,9 @@ export async function visitGateway(
   ending?: Ending,
 ) {
   const page = await (await fetch(payment.gatewayUrl)).text();
-  const [, action, token_ws] = /action="(.*?)".*value="(.*?)"/s.exec(page)!;
+  const [, action = '', token_ws = ''] = /action="(.*?)".*value="(.*?)"/s.exec(
+    page,
+  )!;
   const reply = await fetch(action, {
     method: 'POST',
     body: new URLSearchParams({ token_ws, ...(ending && { ending }) }),

@@ -4,7 +4,13 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { type Database, type Db, type Listener, MIGRATIONS } from './sql';
+import {
+  type Database,
+  type Db,
+  type Listener,
+  MIGRATIONS,
+  PREFER_INDEXES,
+} from './sql';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
 pg.types.setTypeParser(INT8, Number);
@@ -107,7 +113,7 @@ export async function openPostgres(
     keepAliveInitialDelayMillis: 10 * SECOND,
     // Compiling takes longer than any of these queries runs. An instance that freezes or loses
     // its network inside a transaction would otherwise hold its locks for hours.
-    options: '-c jit=off -c idle_in_transaction_session_timeout=60s',
+    options: `-c jit=off -c idle_in_transaction_session_timeout=60s -c ${PREFER_INDEXES}`,
     connectionTimeoutMillis: 10 * SECOND,
   };
   await migrateAlone(config);
