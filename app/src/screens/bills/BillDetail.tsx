@@ -4,6 +4,7 @@ import {
 } from '@electricity-bill/domain/core/dateWords';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { refreshServices } from '../../api/services';
 import { AfterPaint } from '../../components/AfterPaint';
 import { IconButton } from '../../components/IconButton';
@@ -42,7 +43,7 @@ function Title({ bill, newer }: OpenBill): ReactNode {
   useAnnouncement(title);
   return (
     <Inline spread gap="s">
-      <Inline role="status">
+      <Inline role="status" style={styles.title}>
         <Text variant="title" level={1}>
           {title}
         </Text>
@@ -112,3 +113,5 @@ export default function BillDetail({
 }: ScreenProps<'BillDetail'>): ReactNode {
   return <WithBill {...route.params}>{open => <Detail {...open} />}</WithBill>;
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });
