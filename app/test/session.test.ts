@@ -134,11 +134,12 @@ test('a service’s queries go stale with its balance, and leave with it', async
   expect(stop).toHaveBeenCalledTimes(1);
 });
 
-test('long lists are read after the rest, as old as they were, and never over a newer answer', async () => {
+test('long lists are read after the rest, as stale as they were, and never over a newer answer', async () => {
   const [first, second] = SERVICES.map(each =>
     serviceKey(each.serviceNumber, 'bills'),
   );
   queryClient.setQueryData(first, 'stored', { updatedAt: 1000 });
+  await queryClient.invalidateQueries({ queryKey: first });
   queryClient.setQueryData(second, 'stored');
 
   await openCache(userStorage(ANA.userId));
@@ -151,6 +152,7 @@ test('long lists are read after the rest, as old as they were, and never over a 
   expect(queryClient.getQueryState(first)).toMatchObject({
     data: 'stored',
     dataUpdatedAt: 1000,
+    isInvalidated: true,
   });
   expect(queryClient.getQueryData(second)).toBe('newer');
 });

@@ -1,7 +1,7 @@
 import type { Area } from './areas';
 import { keepOnlyPdfsOf, removeAllPdfs } from './billPdfs';
 import { billsQuery } from './bills';
-import { AHEAD_STALE_TIME, queryClient } from './cache';
+import { BOOKS_STALE_TIME, queryClient } from './cache';
 import { cachedServices } from './services';
 import { currentSession } from './session';
 
@@ -9,7 +9,7 @@ export default {
   fetchAheadForService: ({ serviceNumber }) =>
     queryClient.fetchInfiniteQuery({
       ...billsQuery(serviceNumber),
-      staleTime: AHEAD_STALE_TIME,
+      staleTime: BOOKS_STALE_TIME,
     }),
   // This follows each refresh of the services, which is when one is found to be unlinked.
   async fetchAhead() {

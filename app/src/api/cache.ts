@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@electricity-bill/domain/core/time';
+import { DAY, MINUTE, SECOND } from '@electricity-bill/domain/core/time';
 import {
   focusManager,
   onlineManager,
@@ -32,6 +32,8 @@ interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
+  /** Known to be out of date, however recent. */
+  invalidated?: boolean;
 }
 
 /** Raise the number when a release can no longer read what an earlier one stored. */
@@ -52,13 +54,14 @@ let restoring = false;
 
 function restore(stored: StoredQuery[]): void {
   restoring = true;
-  for (const { queryKey, data, updatedAt } of stored) {
+  for (const { queryKey, data, updatedAt, invalidated } of stored) {
     // The server may have answered first.
     if (queryClient.getQueryData(queryKey) !== undefined) continue;
     // Data dated ahead of a clock that was set back would never go stale.
     queryClient.setQueryData(queryKey, data, {
       updatedAt: Math.min(updatedAt, Date.now()),
     });
+    if (invalidated) queryClient.invalidateQueries({ queryKey, exact: true });
   }
   restoring = false;
 }
@@ -70,7 +73,8 @@ function saveChanges(storage: Storage): () => void {
       storage.remove(PREFIX + queryHash).catch(console.warn);
     } else if (
       event.type === 'updated' &&
-      event.action.type === 'success' &&
+      ['success', 'invalidate'].includes(event.action.type) &&
+      state.data !== undefined &&
       meta?.stored !== false &&
       !restoring
     ) {
@@ -78,6 +82,7 @@ function saveChanges(storage: Storage): () => void {
         queryKey,
         data: state.data,
         updatedAt: state.dataUpdatedAt,
+        invalidated: state.isInvalidated,
       } satisfies StoredQuery);
     }
   });
@@ -112,11 +117,13 @@ export function closeCache(): void {
   queryClient.clear();
 }
 
-export const AHEAD_STALE_TIME = 15 * MINUTE;
+/** Bills and ledgers are invalidated when the balance changes, so a storm's launches need not fetch them. */
+export const BOOKS_STALE_TIME = DAY;
 
 /** For fetching ahead: asks the server only if the copy is old or was invalidated. */
 export function fetchIfOld<Data, Key extends QueryKey>(
   query: FetchQueryOptions<Data, Error, Data, Key>,
+  staleTime = 15 * MINUTE,
 ): Promise<Data> {
-  return queryClient.fetchQuery({ ...query, staleTime: AHEAD_STALE_TIME });
+  return queryClient.fetchQuery({ ...query, staleTime });
 }

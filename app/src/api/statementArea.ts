@@ -1,8 +1,8 @@
 import type { Area } from './areas';
-import { fetchIfOld } from './cache';
+import { BOOKS_STALE_TIME, fetchIfOld } from './cache';
 import { statementQuery } from './statement';
 
 export default {
   fetchAheadForService: ({ serviceNumber }) =>
-    fetchIfOld(statementQuery(serviceNumber)),
+    fetchIfOld(statementQuery(serviceNumber), BOOKS_STALE_TIME),
 } satisfies Area;
