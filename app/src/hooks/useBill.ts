@@ -21,16 +21,11 @@ export interface FoundBill {
 
 /** A bill that is not listed is either newer than the stored list or further down it. */
 async function loadUntilListed(list: Bills, billId: string): Promise<true> {
-  let { data: bills = [] } = await list.refetch({
-    cancelRefetch: false,
-    throwOnError: true,
-  });
-  while (!bills.some(bill => bill.id === billId)) {
-    const { data: longer = [] } = await list.fetchNextPage({
-      throwOnError: true,
-    });
-    if (longer.length === bills.length) throw new ApiError('NOT_FOUND');
-    bills = longer;
+  let loaded = await list.refetch({ cancelRefetch: false, throwOnError: true });
+  while (!loaded.data?.some(bill => bill.id === billId)) {
+    // A refresh can cancel a page on its way, so only the list's end says that the bill is missing.
+    if (!(loaded as Bills).hasNextPage) throw new ApiError('NOT_FOUND');
+    loaded = await list.fetchNextPage({ throwOnError: true });
   }
   return true;
 }
