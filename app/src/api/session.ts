@@ -9,6 +9,7 @@ import {
 import { closeCache, completeCache, openCache } from './cache';
 import { restoreSelection } from './selection';
 import { userStorage } from './storage';
+import { adoptStoredTimeZones } from './timeZones';
 
 export interface Session {
   userId: string;
@@ -32,6 +33,7 @@ export function currentSession(): Session | undefined {
 async function open(session: Session): Promise<void> {
   const storage = userStorage(session.userId);
   await Promise.all([openCache(storage), restoreSelection(storage)]);
+  adoptStoredTimeZones();
   useSession.setState({ session, expired: false });
 }
 

@@ -40,7 +40,32 @@ function lookUpOffset(wholeHour: number, timeZone: TimeZone): number {
   return -hoursBehind * HOUR;
 }
 
-function offsetAt(instant: number, timeZone: TimeZone): number {
+/** A zone's offset from UTC between two instants. */
+export interface ZoneSpan {
+  timeZone: TimeZone;
+  from: number;
+  until: number;
+  offset: number;
+}
+
+let adopted: readonly ZoneSpan[] = [];
+
+/**
+ * Chile moves its clock changes by decree, and an old phone never hears of it. These spans,
+ * from the server, go before the phone's own rules, which are slow to load as well.
+ */
+export function adoptZoneSpans(spans: readonly ZoneSpan[] = []): void {
+  adopted = spans;
+}
+
+export function offsetAt(instant: number, timeZone: TimeZone): number {
+  const span = adopted.find(
+    each =>
+      each.timeZone === timeZone &&
+      each.from <= instant &&
+      instant < each.until,
+  );
+  if (span) return span.offset;
   const wholeHour = Math.floor(instant / HOUR) * HOUR;
   const key = timeZone + wholeHour;
   let offset = FIXED_OFFSETS[timeZone] ?? knownOffsets.get(key);

@@ -40,6 +40,13 @@ export const serviceRecord = z.object({
 });
 export type ServiceRecord = z.infer<typeof serviceRecord>;
 
+export const zoneSpan = z.object({
+  timeZone: z.enum(TIME_ZONES),
+  from: z.int().describe('Milliseconds since the epoch'),
+  until: z.int(),
+  offset: z.int().describe('Milliseconds ahead of UTC'),
+});
+
 /** An empty name is no name. */
 const alias = text(0, MAX_ALIAS_LENGTH).nullable();
 

@@ -1,5 +1,6 @@
 import { serviceParams } from '@electricity-bill/domain/core/fields';
 import { pageOf, pageQuery } from '@electricity-bill/domain/core/lists';
+import { zoneSpansAround } from '@electricity-bill/domain/core/zoneSpans';
 import {
   callCentre,
   companyRecord,
@@ -7,6 +8,7 @@ import {
   linkedService,
   linkRequest,
   serviceRecord,
+  zoneSpan,
 } from '@electricity-bill/domain/services/schemas';
 import * as z from 'zod';
 import type { Routes } from '../infra/area';
@@ -38,6 +40,18 @@ export const publicRoutes: Routes = (api, { db }) => {
 };
 
 export const customerRoutes: Routes = (api, context) => {
+  api.get(
+    '/time-zones',
+    {
+      schema: {
+        summary:
+          "List the zones' offsets, for phones whose own rules are out of date",
+        response: { 200: pageOf(zoneSpan) },
+      },
+    },
+    async () => ({ items: zoneSpansAround(context.now()) }),
+  );
+
   api.get(
     '/services',
     {

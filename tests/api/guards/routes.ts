@@ -218,6 +218,7 @@ export async function classifyRoutes(world: World) {
     'GET /v1/devices': ['self'],
     'GET /v1/reports': ['self'],
     'GET /v1/offices': ['self'],
+    'GET /v1/time-zones': ['self'],
     'GET /v1/backoffice/payments': ['office'],
     'GET /v1/backoffice/interruptions': ['office'],
     'GET /v1/backoffice/interruptions/{id}': ['office', at({ id: fault.id })],
