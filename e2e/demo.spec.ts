@@ -88,6 +88,6 @@ test('the panel plays the back office, and every screen follows', async ({
 
     await press('Reverse');
     await expect(balance).not.toHaveText(afterPaying, { useInnerText: true });
-    await expect(balance).toContainText('Vencido');
+    await expect(balance).toContainText('Con deuda vencida');
   });
 });

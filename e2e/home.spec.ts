@@ -53,7 +53,7 @@ test('Home keeps its figures through a slow backend, a dead one and a week offli
     await phone.restart();
     await expect(phone.text(/^Sin conexión$/)).toBeVisible();
     await expect(phone.text(/Última actualización: \d+ \w{3}/)).toBeVisible();
-    await expect(balance).toContainText(/Vencido\$122\.060/);
+    await expect(balance).toContainText(/Con deuda vencida\$122\.060/);
     await expect(phone.button('Pagar')).toBeInViewport({ ratio: 1 });
 
     await phone.button('Cambiar de servicio').click();
