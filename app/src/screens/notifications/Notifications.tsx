@@ -13,6 +13,7 @@ import { Page, PageTitle, useRefreshControl } from '../../components/Page';
 import { Pill } from '../../components/Pill';
 import { EmptyState, FailedState, LoadingState } from '../../components/states';
 import { Text } from '../../components/Text';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { errorMessage } from '../../i18n/errors';
 import { notificationStrings } from '../../i18n/notifications';
 import { useStrings } from '../../i18n/strings';
@@ -20,6 +21,9 @@ import { SPACE } from '../../theme/tokens';
 import { NoticeCard } from './NoticeCard';
 import { PermissionBanner } from './PermissionBanner';
 import { toRows, type Row } from './rows';
+
+/** A service's heading and its newest notice. */
+const FIRST_FRAME_ROWS = 2;
 
 function Head(): ReactNode {
   const t = useStrings(notificationStrings);
@@ -91,6 +95,7 @@ export default function Notifications(): ReactNode {
     () => toRows({ items, unread }, expanded),
     [items, unread, expanded],
   );
+  const painted = useAfterPaint();
   const refreshControl = useRefreshControl(syncInbox);
   useFocusEffect(
     useCallback(() => {
@@ -124,6 +129,21 @@ export default function Notifications(): ReactNode {
     }
   }
 
+  // The list measures its rows in several passes, which the newest notice need not wait for.
+  if (!painted) {
+    return (
+      <Page scroll={false}>
+        <View style={styles.list}>
+          <Head />
+          {rows.slice(0, FIRST_FRAME_ROWS).map(row => (
+            <View key={row.key} style={styles.row}>
+              {draw(row)}
+            </View>
+          ))}
+        </View>
+      </Page>
+    );
+  }
   return (
     <Page scroll={false}>
       <List
