@@ -100,6 +100,8 @@ test('a phone changes hands', async ({ page, world, phone }) => {
   await expect(phone.button('Pagar $122.060')).toBeVisible();
 
   await test.step('a 401 returns to Sign in', async () => {
+    // An open app would notice by itself, before the restart.
+    await page.goto('about:blank');
     await ana.delete('/auth/tokens/current');
     await phone.restart();
     await expect(phone.text('Tu sesión terminó')).toBeVisible();
