@@ -2,6 +2,7 @@
 import { holdsWholePdf } from '@electricity-bill/domain/billing/pdf';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PdfDownload, PdfRequest } from '../api/billPdfs';
+import { saveToDownloads } from './download.web';
 
 const database = createAsyncStorage('electricity-bill-pdfs');
 
@@ -49,8 +50,5 @@ export async function downloadPdf(
 
 /** Saves the file to the browser's downloads. */
 export async function sharePdf(uri: string, fileName: string): Promise<void> {
-  Object.assign(document.createElement('a'), {
-    href: uri,
-    download: fileName,
-  }).click();
+  saveToDownloads(uri, fileName);
 }
